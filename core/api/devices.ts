@@ -1,0 +1,79 @@
+import { z } from 'zod';
+import { capabilitySchema, deviceTypeSchema, sampleSchema } from '../device';
+import { defineRoute } from './route';
+
+export const deviceParams = z.object({ id: z.string() });
+
+export const NICKNAME_MAX = 60;
+export const nicknameSchema = z.string().trim().min(1).max(NICKNAME_MAX);
+
+export const telemetrySchema = sampleSchema.omit({ at: true }).extend({
+  deviceId: z.string(),
+  /** When it was measured. */
+  ts: z.iso.datetime(),
+  /** Its age by the server's clock, since a phone's clock can be wrong. */
+  ageMs: z.number(),
+  intervalS: z.number(),
+  source: z.literal('cloud'),
+});
+export type Telemetry = z.infer<typeof telemetrySchema>;
+
+/** A unit as one account owns it. Each binding has an id of its own. */
+export const boundDeviceSchema = z.object({
+  id: z.string(),
+  serial: z.string(),
+  model: z.string(),
+  type: deviceTypeSchema,
+  nickname: z.string(),
+  firmwareVersion: z.string().nullable(),
+  capabilities: z.array(capabilitySchema),
+  channelNames: z.array(z.string()),
+  boundAt: z.iso.datetime(),
+  lastSeenAt: z.iso.datetime().nullable(),
+  telemetry: telemetrySchema.nullable(),
+});
+export type BoundDevice = z.infer<typeof boundDeviceSchema>;
+
+export const listDevices = defineRoute({
+  method: 'get',
+  path: '/devices',
+  summary: 'The devices bound to the account, each with its latest sample',
+  access: 'user',
+  response: z.array(boundDeviceSchema),
+});
+
+export const getTelemetry = defineRoute({
+  method: 'get',
+  path: '/devices/:id/telemetry',
+  summary: 'The latest sample, or null before the first report',
+  access: 'user',
+  params: deviceParams,
+  response: telemetrySchema.nullable(),
+});
+
+export const bindDevice = defineRoute({
+  method: 'post',
+  path: '/devices/bind',
+  summary: 'Bind a unit to the account. Its owner can repeat this.',
+  access: 'user',
+  body: z.object({ serial: z.string().max(100), nickname: nicknameSchema }),
+  response: boundDeviceSchema,
+});
+
+export const renameDevice = defineRoute({
+  method: 'patch',
+  path: '/devices/:id',
+  summary: 'Rename a device',
+  access: 'user',
+  params: deviceParams,
+  body: z.object({ nickname: nicknameSchema }),
+  response: boundDeviceSchema,
+});
+
+export const unbindDevice = defineRoute({
+  method: 'delete',
+  path: '/devices/:id',
+  summary: 'Unbind a device and delete its history and alarms',
+  access: 'user',
+  params: deviceParams,
+});

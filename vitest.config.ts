@@ -1,0 +1,11 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    include: ['{core,server,src,dev,bench}/**/*.test.ts'],
+    // The native adapters load React Native, so Jest runs them.
+    exclude: ['**/node_modules/**', 'src/services/native/**'],
+    testTimeout: 120_000,
+    hookTimeout: 120_000,
+  },
+});
