@@ -15,6 +15,10 @@ export const unitIdentitySchema = z.object({
   firmwareVersion: z.string().optional(),
   capabilities: z.array(capabilitySchema),
   channelNames: z.array(z.string()),
+  /** The ids of the table's variants that apply to it. */
+  variants: z.array(z.string()).optional(),
+  /** The reads that it does not serve, as `register+count`, and how it showed that. */
+  lacks: z.record(z.string(), z.enum(['refused', 'ignored'])).optional(),
 });
 export type UnitIdentity = z.infer<typeof unitIdentitySchema>;
 
