@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { alarmTypeSchema } from '../alarms/alarmTypes';
+import { alarmTypeSchema } from '../alarms/catalogue';
 import { severitySchema } from '../alarms/episode';
 import { alarmSchema } from './alarms';
 import { deviceParams } from './devices';

@@ -1,0 +1,86 @@
+import type en from '../locales/en/alarms.json';
+import type { AlarmKey } from './catalogue';
+
+/** What to do about each alarm. Many share a remedy. */
+export const ADVICE: Record<AlarmKey, keyof typeof en.advice> = {
+  batteryLow: 'saveEnergy',
+  batteryCritical: 'chargeNow',
+  noData: 'checkConnection',
+  coldCharging: 'stopColdCharging',
+  cellBalance: 'balanceCells',
+  freshTankLow: 'fillTank',
+  greyTankFull: 'emptyTank',
+  blackTankFull: 'emptyTank',
+
+  firmwareUpdated: 'nothing',
+  unnamed: 'manual',
+
+  batteryVoltageLow: 'saveEnergy',
+  batteryOverDischarged: 'chargeNow',
+  batteryVoltageHigh: 'checkChargeSettings',
+  batteryOverVoltage: 'checkChargeSettings',
+  cellVoltageLow: 'saveEnergy',
+  cellUnderVoltage: 'chargeNow',
+  cellVoltageHigh: 'checkChargeSettings',
+  cellOverVoltage: 'checkChargeSettings',
+  batteryOverCurrent: 'reduceLoad',
+  chargeOverCurrent: 'checkChargeSettings',
+  dischargeOverCurrent: 'reduceLoad',
+  batteryShortCircuit: 'isolate',
+  batteryMissing: 'checkBatteryCables',
+  lowCapacityStop: 'chargeNow',
+  bmsChargeStop: 'checkBattery',
+  bmsLinkLost: 'checkDataCable',
+
+  deviceTooHot: 'coolDevice',
+  inverterTooHot: 'coolDevice',
+  surroundingsTooHot: 'coolDevice',
+  batteryTooHot: 'coolBattery',
+  batteryTooCold: 'warmBattery',
+  tooHotToDischarge: 'coolBattery',
+  tooColdToDischarge: 'warmBattery',
+  tooHotToCharge: 'coolBattery',
+  tooColdToCharge: 'stopColdCharging',
+  nearlyTooHotToDischarge: 'coolBattery',
+  nearlyTooColdToDischarge: 'warmBattery',
+  nearlyTooHotToCharge: 'coolBattery',
+  nearlyTooColdToCharge: 'warmBattery',
+
+  solarOverPower: 'checkPanels',
+  solarShortCircuit: 'isolate',
+  solarOverVoltage: 'isolate',
+  solarReverseCurrent: 'isolate',
+  solarWorkingPointHigh: 'checkPanels',
+  solarReversed: 'isolate',
+  solarOverCurrent: 'checkPanels',
+  alternatorOverCurrent: 'checkAlternator',
+  alternatorOverVoltage: 'checkAlternator',
+  starterReversed: 'isolate',
+
+  loadShortCircuit: 'isolate',
+  loadOverload: 'reduceLoad',
+  bypassOverload: 'reduceLoad',
+  inverterOverload: 'reduceLoad',
+  inverterOverCurrent: 'reduceLoad',
+  outputShortCircuit: 'isolate',
+
+  fanFailed: 'service',
+  chargeSwitchFailed: 'service',
+  reverseProtectionFailed: 'service',
+  relayFailed: 'service',
+  memoryFailed: 'service',
+  modelSettingWrong: 'service',
+  busOverVoltage: 'service',
+  busUnderVoltage: 'service',
+  parallelSetupWrong: 'service',
+};
+
+/** The sentence that gives the reading which raised a rule's alarm. */
+export const READINGS: Partial<Record<AlarmKey, keyof typeof en.reading>> = {
+  batteryLow: 'charge',
+  batteryCritical: 'charge',
+  cellBalance: 'spread',
+  freshTankLow: 'tank',
+  greyTankFull: 'tank',
+  blackTankFull: 'tank',
+};
