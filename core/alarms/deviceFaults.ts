@@ -1,4 +1,5 @@
-type Severity = 'info' | 'warning' | 'fault';
+import type { Severity } from './episode';
+
 type FaultType = 'battery' | 'temperature' | 'charging' | 'load' | 'device';
 
 const entry =
