@@ -77,3 +77,28 @@ export const unbindDevice = defineRoute({
   access: 'user',
   params: deviceParams,
 });
+
+export const INSTALLER_CODE_LENGTH = 12;
+
+export const createInstallerCode = defineRoute({
+  method: 'post',
+  path: '/installer-codes',
+  summary: 'Make a code with which an installer binds one unit into this account',
+  access: 'user',
+  response: z.object({ code: z.string(), expiresAt: z.iso.datetime() }),
+});
+
+export const withdrawInstallerCodes = defineRoute({
+  method: 'delete',
+  path: '/installer-codes',
+  summary: 'Withdraw every installer code of this account',
+  access: 'user',
+});
+
+export const bindForOwner = defineRoute({
+  method: 'post',
+  path: '/installer-codes/bind',
+  summary: 'Use up an owner’s code to bind a unit into their account. It grants no access.',
+  access: 'user',
+  body: bindDevice.body.extend({ code: z.string().max(100) }),
+});

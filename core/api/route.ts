@@ -11,9 +11,18 @@ export interface Route {
   params?: z.ZodType;
   query?: z.ZodType;
   body?: z.ZodType;
+  /** Where the body can be larger than `MAX_BODY_BYTES`. */
+  maxBodyBytes?: number;
   /** Without one, the answer is 204. */
   response?: z.ZodType;
+  /** The media type of an answer that is not JSON, which the handler writes itself. */
+  produces?: string;
 }
+
+export const MAX_BODY_BYTES = 16 * 1024;
+
+/** On every answer: the server's clock, in milliseconds since the Unix epoch. */
+export const SERVER_TIME_HEADER = 'server-time';
 
 export const defineRoute = <const R extends Route>(route: R): R => route;
 

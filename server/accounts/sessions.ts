@@ -1,0 +1,101 @@
+import type { Tokens } from '@sunberth/core/api/accounts';
+import { ApiError } from '@sunberth/core/api/errors';
+import { DAY, MINUTE, type Clock } from '@sunberth/core/clock';
+import { jwtVerify, SignJWT } from 'jose';
+import { createSecretKey, randomUUID } from 'node:crypto';
+import type { Queryable } from '../database/pool';
+
+const LIFETIME_MS = { access: 15 * MINUTE, refresh: 365 * DAY };
+type TokenKind = keyof typeof LIFETIME_MS;
+
+export interface User {
+  accountId: string;
+  sessionId: string;
+}
+
+interface Claims {
+  sub: string;
+  sid: string;
+  jti: string;
+  /** The refresh token that this one was issued for. */
+  parent?: string;
+}
+
+interface Dependencies {
+  db: Queryable;
+  clock: Clock;
+  tokenSecret: string;
+}
+
+export type Sessions = ReturnType<typeof createSessions>;
+
+export function createSessions({ db, clock, tokenSecret }: Dependencies) {
+  const key = createSecretKey(tokenSecret, 'utf8');
+  const now = () => new Date(clock.now());
+
+  const sign = (kind: TokenKind, claims: Claims) =>
+    new SignJWT({ ...claims })
+      .setProtectedHeader({ alg: 'HS256' })
+      .setAudience(kind)
+      .setExpirationTime(new Date(clock.now() + LIFETIME_MS[kind]))
+      .sign(key);
+
+  const verify = (kind: TokenKind, token: string) =>
+    jwtVerify<Claims>(token, key, { algorithms: ['HS256'], audience: kind, currentDate: now() })
+      .then(({ payload }) => payload)
+      .catch(() => undefined);
+
+  const issue = async (claims: Claims): Promise<Tokens> => ({
+    accessToken: await sign('access', claims),
+    refreshToken: await sign('refresh', claims),
+  });
+
+  const remove = (sessionId: string) => db.query('DELETE FROM sessions WHERE id = $1', [sessionId]);
+
+  return {
+    start: async (db: Queryable, accountId: string) => {
+      const claims = { sub: accountId, sid: randomUUID(), jti: randomUUID() };
+      await db.query(
+        'INSERT INTO sessions (id, account_id, token_id, refreshed_at) VALUES ($1, $2, $3, $4)',
+        [claims.sid, accountId, claims.jti, now()],
+      );
+      return issue(claims);
+    },
+
+    /** Asks the database each time, so that signing out ends access at once. */
+    findUser: async (accessToken: string): Promise<User | undefined> => {
+      const claims = await verify('access', accessToken);
+      if (!claims) return undefined;
+      const { rowCount } = await db.query('SELECT FROM sessions WHERE id = $1', [claims.sid]);
+      return rowCount ? { accountId: claims.sub, sessionId: claims.sid } : undefined;
+    },
+
+    /**
+     * A token stays good until a successor is first used, because an answer can be lost on the
+     * road. One that turns up after that has been copied, which ends the sign-in.
+     */
+    refresh: async (refreshToken: string) => {
+      const claims = await verify('refresh', refreshToken);
+      if (!claims) throw new ApiError('sign_in_ended');
+      const { sub, sid, jti, parent } = claims;
+      const { rowCount } = await db.query(
+        `UPDATE sessions SET token_id = $2, refreshed_at = $4
+         WHERE id = $1 AND token_id IN ($2, $3)`,
+        [sid, jti, parent, now()],
+      );
+      if (rowCount) return issue({ sub, sid, jti: randomUUID(), parent: jti });
+      await remove(sid);
+      throw new ApiError('sign_in_ended');
+    },
+
+    end: async (refreshToken: string) => {
+      const claims = await verify('refresh', refreshToken);
+      if (claims) await remove(claims.sid);
+    },
+
+    removeExpired: () =>
+      db.query('DELETE FROM sessions WHERE refreshed_at < $1', [
+        new Date(clock.now() - LIFETIME_MS.refresh),
+      ]),
+  };
+}

@@ -1,0 +1,47 @@
+import { isControlUnit, type Capability, type DeviceType } from '@sunberth/core/device';
+import { issueSerial, SERIAL_RANDOM_CHARACTERS } from '@sunberth/core/serial';
+import { hash, randomBytes } from 'node:crypto';
+import type { Queryable } from '../database/pool';
+
+export interface UnitCredentials {
+  serial: string;
+  secret: string;
+}
+
+/** A secret has 256 random bits, so a fast hash protects it. */
+export const hashUnitSecret = (secret: string) => hash('sha256', secret, 'buffer');
+
+const issueCredentials = (model: string): UnitCredentials => ({
+  serial: issueSerial(model, randomBytes(SERIAL_RANDOM_CHARACTERS)),
+  secret: randomBytes(32).toString('base64url'),
+});
+
+/** The unit's first report replaces what is assumed of it here. */
+export async function registerUnit(
+  db: Queryable,
+  { model, type }: { model: string; type: DeviceType },
+  credentials = issueCredentials(model),
+): Promise<UnitCredentials> {
+  const capabilities: Capability[] = ['wifi', 'history'];
+  if (isControlUnit(type)) capabilities.push('switches');
+  await db.query(
+    `INSERT INTO units (serial, secret_hash, model, type, capabilities)
+     VALUES ($1, $2, $3, $4, $5)`,
+    [credentials.serial, hashUnitSecret(credentials.secret), model, type, capabilities],
+  );
+  return credentials;
+}
+
+/** Signalled when the unit is bound or unbound. */
+export const bindingTopic = (serial: string) => `binding:${serial}`;
+
+const MODEL_FAMILIES: [prefix: string, DeviceType][] = [
+  ['CU2', 'cu2'],
+  ['CU4', 'cu4'],
+  ['INV', 'inverter'],
+  ['MPPT', 'charge_controller'],
+  ['BMS', 'bms'],
+];
+
+export const typeOfModel = (model: string) =>
+  MODEL_FAMILIES.find(([prefix]) => model.startsWith(prefix))?.[1];

@@ -1,0 +1,3 @@
+import type { ServerContext } from '../context';
+
+export function mountFirmware(_context: ServerContext): void {}

@@ -1,0 +1,3 @@
+import type { ServerContext } from '../context';
+
+export function mountNotifications(_context: ServerContext): void {}
