@@ -18,3 +18,6 @@ export const episodeSchema = z.object({
 export type Episode = z.infer<typeof episodeSchema>;
 
 export const isActive = (episode: Episode) => episode.clearedAt === undefined;
+
+/** Unique within one device. */
+export const episodeId = ({ raisedAt, code }: Episode) => `${raisedAt}-${code}`;

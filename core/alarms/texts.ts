@@ -9,7 +9,7 @@ import it from '../locales/it/alarms.json';
 import nl from '../locales/nl/alarms.json';
 import { ADVICE, READINGS } from './advice';
 import { alarmKind } from './catalogue';
-import type { Episode, Severity } from './episode';
+import { episodeId, type Episode, type Severity } from './episode';
 
 export const ALARM_TEXTS: Record<Language, typeof en> = { en, de, fr, es, it, nl };
 
@@ -50,7 +50,7 @@ export function describeMessage(language: Language, message: PushMessage) {
 export function toAlarm(deviceId: string, episode: Episode): Alarm {
   const { code, raisedAt, clearedAt, value } = episode;
   return {
-    id: `${raisedAt}-${code}`,
+    id: episodeId(episode),
     deviceId,
     code,
     severity: alarmKind(code).severity,

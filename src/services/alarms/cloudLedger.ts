@@ -1,0 +1,73 @@
+import { episodeId, isActive } from '@sunberth/core/alarms/episode';
+import { ruleFor } from '@sunberth/core/alarms/rules';
+import { ALARM_PAGE, toEpisode, type Alarm, type AlarmStatus } from '@sunberth/core/api/alarms';
+import { MINUTE } from '@sunberth/core/clock';
+import type { Sample } from '@sunberth/core/device';
+import { shallow } from 'zustand/vanilla/shallow';
+import { endUnseen, type CloudAlarms, type Ledger } from './ledger';
+
+const cloudOf = ({ cloud }: Ledger, id: string): CloudAlarms =>
+  cloud?.id === id
+    ? cloud
+    : { id, skewMs: 0, judgedAt: 0, active: [], listed: [], hasOlder: false };
+
+/** `latest` is the device's newest sample, in the phone's time. */
+export function withStatus(
+  before: Ledger,
+  status: AlarmStatus,
+  skewMs: number,
+  latest?: Sample,
+): Ledger {
+  const known = cloudOf(before, status.deviceId);
+  const active = status.active.map(toEpisode);
+  const levels = (before.unsentSince === undefined && status.chosen?.levels) || before.levels;
+  const ledger: Ledger = {
+    ...before,
+    levels: shallow(levels, before.levels) ? before.levels : levels,
+    cloud: {
+      ...known,
+      skewMs,
+      judgedAt: status.judgedAt === null ? 0 : Date.parse(status.judgedAt),
+      active: shallow(active.map(episodeId), known.active.map(episodeId)) ? known.active : active,
+    },
+  };
+
+  // The server has watched on since this phone left, so what it does not hold open is over.
+  if (!latest || latest.at < ledger.heardAt + MINUTE) return ledger;
+  return endUnseen(ledger, (code) => {
+    const verdict = ruleFor(code)?.judge(latest, levels);
+    return (verdict === 'fine' || verdict === 'near') && !active.some((open) => open.code === code);
+  });
+}
+
+/** Takes the newest page of the server's list or, when `older`, the page after those we hold. */
+export function withPage(ledger: Ledger, id: string, alarms: Alarm[], older: boolean): Ledger {
+  const known = cloudOf(ledger, id);
+  const page = alarms.map(toEpisode);
+  const full = page.length === ALARM_PAGE;
+
+  // Older pages stay only where the new one meets them, so the list never hides a hole.
+  const meetsAt = known.listed.map(episodeId).indexOf(alarms.at(-1)?.id ?? '');
+  const kept = !older && full && meetsAt >= 0 ? known.listed.slice(meetsAt + 1) : [];
+  const over = new Set(page.filter((episode) => !isActive(episode)).map(episodeId));
+
+  return {
+    ...ledger,
+    cloud: {
+      ...known,
+      active: known.active.filter((episode) => !over.has(episodeId(episode))),
+      listed: older ? [...known.listed, ...page] : [...page, ...kept],
+      hasOlder: kept.length > 0 ? known.hasOlder : full,
+    },
+  };
+}
+
+/** Only the newest page is stored. The rest can be fetched again. */
+export function withFirstPageOnly(ledger: Ledger): Ledger {
+  const { cloud } = ledger;
+  if (!cloud || cloud.listed.length <= ALARM_PAGE) return ledger;
+  return {
+    ...ledger,
+    cloud: { ...cloud, listed: cloud.listed.slice(0, ALARM_PAGE), hasOlder: true },
+  };
+}
