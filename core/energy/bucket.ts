@@ -98,3 +98,12 @@ export function addTotals(sum: Totals, part: Totals): void {
     total.max = Math.max(total.max, stat.max);
   }
 }
+
+/** A bucket as recorded so far, with the piece that one recorder gave next. */
+export function joinPieces(earlier: Bucket | undefined, later: Bucket): Bucket {
+  if (!earlier) return later;
+  const joined = { ...later, ...earlier, ...emptyTotals() };
+  addTotals(joined, earlier);
+  addTotals(joined, later);
+  return joined;
+}

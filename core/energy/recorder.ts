@@ -41,7 +41,7 @@ export interface Recorder {
   add(sample: EnergySample): void;
   /** Lets the last sample hold for as long as it may, and forgets it. */
   end(): void;
-  /** What was recorded since the last call. Pieces of one bucket add up with `addTotals`. */
+  /** What was recorded since the last call. Pieces of one bucket add up with `joinPieces`. */
   take(): Bucket[];
 }
 

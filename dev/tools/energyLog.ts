@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import { tzOffset } from '@date-fns/tz';
 import { DAY, MINUTE } from '@sunberth/core/clock';
 import type { Sample } from '@sunberth/core/device';
-import { isPlausible, VALUE_SPECS, type ValueKey, type Values } from '@sunberth/core/values';
+import { VALUE_SPECS, type ValueKey, type Values } from '@sunberth/core/values';
 import { parseISO } from 'date-fns/parseISO';
 import Papa from 'papaparse';
 
@@ -16,6 +16,7 @@ const ISO_TIME =
   /^(\d{4})[-/](\d\d)[-/](\d\d)[T ](\d\d:\d\d(?::\d\d(?:[.,]\d+)?)?) ?(Z|[+-]\d\d(?::?\d\d)?)?$/;
 const DECIMAL = /^[+-]?(\d+[.,]?\d*|[.,]\d+)(e[+-]?\d+)?$/i;
 const MAYBE_THOUSANDS = /^[+-]?[1-9]\d{0,2}([.,])\d{3}$/;
+const NOT_MEASURED = /^(n\/?a|nan|null)$/i;
 
 interface Row {
   line: number;
@@ -27,7 +28,7 @@ const fail = (line: number, problem: string): never => {
   throw new EnergyLogError(`Line ${line}: ${problem}`);
 };
 
-/** Skips whatever stands above the header, such as a title. */
+/** Skips a title above the header, and rows of units, totals or nothing below it. */
 function readTable(text: string) {
   const lines = text.split(/\r\n?|\n/);
   const top = lines.findIndex((line) =>
@@ -43,15 +44,17 @@ function readTable(text: string) {
   const repeated = header.find((name, column) => name && header.indexOf(name) < column);
   if (repeated) fail(top + 1, `two columns are named "${repeated}". Remove one.`);
 
+  const timeColumn = header.indexOf('time');
   const rows = data
     .map((cells, row): Row => ({ line: top + row + 1, cells: cells.map((cell) => cell.trim()) }))
-    .filter(({ cells }) =>
-      cells.some((cell, column) => cell && columnName(cell) !== header[column]),
+    .filter(
+      ({ cells }) =>
+        /\d/.test(cells.join()) && !/^(time|total|sum)$/i.test(cells[timeColumn] ?? ''),
     );
   for (const { line, cells } of rows) {
     if (cells.slice(header.length).some(Boolean)) fail(line, 'it has more cells than the header.');
   }
-  return { header, rows, delimiter };
+  return { header, timeColumn, rows, delimiter };
 }
 
 function readTime(cell: string, zone: string, line: number): number {
@@ -78,18 +81,19 @@ function decimalMark(cells: string[], delimiter: string): string | undefined {
 }
 
 function readValue(key: ValueKey, cell: string, mark: string | undefined, line: number): number {
-  let text = cell.replace('−', '-').replace(/(?<=\d)[\s'’](?=\d{3}\b)/g, '');
+  let text = cell
+    .normalize('NFKC')
+    .replace(new RegExp(` ?${VALUE_SPECS[key].unit}$`), '')
+    .replace('−', '-')
+    .replace(/(?<=\d)[ '’](?=\d{3}\b)/g, '');
   if (MAYBE_THOUSANDS.test(text) && !mark) {
     fail(line, `${key} "${cell}" could be a decimal or thousands. Write it without grouping.`);
   }
-  if (mark)
-    text = text.replace(mark === '.' ? /(?<=\d),(?=\d{3}\b)/g : /(?<=\d)\.(?=\d{3}\b)/g, '');
-  if (!DECIMAL.test(text)) {
+  if (mark) text = text.replace(/(?<=\d)[.,](?=\d{3}\b)/g, (found) => (found === mark ? mark : ''));
+  const value = DECIMAL.test(text) ? Number(text.replace(',', '.')) : NaN;
+  if (!Number.isFinite(value)) {
     fail(line, `${key} "${cell}" is not a number. Leave the cell empty if it was not measured.`);
   }
-  const value = Number(text.replace(',', '.'));
-  const { min, max, unit } = VALUE_SPECS[key];
-  if (!isPlausible(key, value)) fail(line, `${key} ${cell} is outside ${min} to ${max} ${unit}.`);
   return value;
 }
 
@@ -98,8 +102,7 @@ export function parseEnergyLog(text: string, zone: string): Sample[] {
   if (Number.isNaN(tzOffset(zone, new Date(0)))) {
     throw new EnergyLogError(`"${zone}" is not a time zone. Use a name such as Europe/Berlin.`);
   }
-  const { header, rows, delimiter } = readTable(text);
-  const timeColumn = header.indexOf('time');
+  const { header, timeColumn, rows, delimiter } = readTable(text);
   const columns = VALUE_COLUMNS.map((key) => ({ key, column: header.indexOf(columnName(key)) }));
   const mark = decimalMark(
     rows.flatMap(({ cells }) => columns.map(({ column }) => cells[column] ?? '')),
@@ -111,8 +114,8 @@ export function parseEnergyLog(text: string, zone: string): Sample[] {
     const values = samples.get(at) ?? {};
     for (const { key, column } of columns) {
       const cell = cells[column];
-      if (!cell) continue;
-      const value = readValue(key, cell, mark, line);
+      if (!cell || NOT_MEASURED.test(cell)) continue;
+      const value = /^-?\d{1,15}$/.test(cell) ? Number(cell) : readValue(key, cell, mark, line);
       if ((values[key] ?? value) !== value) {
         fail(line, `an earlier row has the same time and another ${key}. Remove one of them.`);
       }
