@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { fillPath } from './path';
 import { defineRoute } from './route';
 
 /** Several times the flash of the microcontrollers that such units use. */
@@ -29,14 +30,14 @@ export const getFirmware = defineRoute({
   response: firmwareReleaseSchema.nullable(),
 });
 
-/** It answers with the image's bytes, not with JSON. */
 export const getFirmwareImage = defineRoute({
   method: 'get',
   path: '/firmware/:model/:version/image',
   summary: 'The image of one release',
   access: 'public',
   params: z.object({ model: modelSchema, version: versionSchema }),
+  produces: 'application/octet-stream',
 });
 
-export const imagePath = ({ model, version }: Pick<FirmwareRelease, 'model' | 'version'>) =>
-  `/firmware/${model}/${version}/image`;
+export const imagePath = (release: Pick<FirmwareRelease, 'model' | 'version'>) =>
+  fillPath(getFirmwareImage, release);
