@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { DAY } from '../clock';
-import { bucketSchema, FLOWS, METRICS, periodSchema } from '../energy/bucket';
+import { FLOWS, METRICS, periodSchema } from '../energy/bucket';
 import { rangeSchema } from '../energy/periods';
 import { deviceParams } from './devices';
 import { defineRoute } from './route';
@@ -82,7 +82,8 @@ export const getHistoryBuckets = defineRoute({
       path: ['to'],
       error: `Must be after "from", by at most ${MAX_BUCKET_DAYS} days`,
     }),
-  response: z.array(bucketSchema),
+  /** As `packBuckets` writes them, since a phone may fetch weeks of these over a weak signal. */
+  response: z.object({ packed: z.string() }),
 });
 
 export const getHistoryDays = defineRoute({

@@ -56,16 +56,15 @@ const totalsSchema = z.object({
 });
 export type Totals = z.infer<typeof totalsSchema>;
 
-export const bucketSchema = totalsSchema.extend({
+export interface Bucket extends Totals {
   /** Milliseconds since the Unix epoch. */
-  start: z.int().multipleOf(BUCKET_MS),
+  start: number;
   /**
    * A gap that began in an earlier bucket and ends in this one: how far the counters rose across
    * it, less what the sample at `from` has already been credited with. That can be below zero.
    */
-  gap: z.object({ from: z.number(), wh: energySchema }).optional(),
-});
-export type Bucket = z.infer<typeof bucketSchema>;
+  gap?: { from: number; wh: Energy };
+}
 
 /** An hour, a day or another run of buckets. `end` is the start of the next. */
 export const periodSchema = totalsSchema.extend({ start: z.int(), end: z.int() });
