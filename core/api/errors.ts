@@ -62,3 +62,11 @@ export class ApiError extends Error {
 
 export const isApiError = (error: unknown, ...codes: ErrorCode[]): error is ApiError =>
   error instanceof ApiError && (codes.length === 0 || codes.includes(error.code));
+
+/** The error in an answer, or undefined if the answer is not one of ours. */
+export function readError(body: unknown, retryAfter: unknown): ApiError | undefined {
+  const { data } = errorBodySchema.safeParse(body);
+  if (!data) return undefined;
+  const { code, message, ...fields } = data;
+  return new ApiError(code, message, { fields, retryAfterS: Number(retryAfter) || undefined });
+}

@@ -1,4 +1,4 @@
-import { ApiError, errorBodySchema } from '@sunberth/core/api/errors';
+import { ApiError, readError } from '@sunberth/core/api/errors';
 import { fillPath } from '@sunberth/core/api/path';
 import type { Route, RouteRequest, RouteResponse } from '@sunberth/core/api/route';
 
@@ -37,9 +37,8 @@ export function createApiCaller(serverUrl: string, token?: string) {
   ) => {
     const response = await send(route, request);
     if (!response.ok) {
-      const { code, message, ...fields } = errorBodySchema.parse(await response.json());
-      const retryAfterS = Number(response.headers.get('retry-after')) || undefined;
-      throw new ApiError(code, message, { fields, retryAfterS });
+      const error = readError(await response.json(), response.headers.get('retry-after'));
+      throw error ?? new ApiError('bad_response');
     }
     return route.response?.parse(await response.json()) as RouteResponse<R>;
   };

@@ -1,0 +1,51 @@
+import { tokensSchema } from '@sunberth/core/api/accounts';
+import { z } from 'zod';
+import type { Vault } from '../platform';
+
+const signInSchema = tokensSchema.extend({
+  /** Stays the same while the tokens rotate. */
+  id: z.string(),
+});
+export type SignIn = z.infer<typeof signInSchema>;
+
+const contentsSchema = z.object({
+  version: z.literal(1),
+  signIn: signInSchema.optional(),
+  /** Refresh tokens of sign-outs that the server has not heard of yet. */
+  toRevoke: z.array(z.string()),
+});
+type Contents = z.infer<typeof contentsSchema>;
+
+const EMPTY: Contents = { version: 1, toRevoke: [] };
+
+/**
+ * The keychain's one value. Each step reads it afresh, since a background task can rotate the
+ * tokens too. A keychain that fails counts as empty: the sign-in then lasts until the app closes.
+ */
+export function createTokenVault(vault: Vault) {
+  let turn: Promise<unknown> = Promise.resolve();
+
+  const load = () =>
+    vault
+      .read()
+      .then((text) => (text ? contentsSchema.parse(JSON.parse(text)) : EMPTY))
+      .catch(() => EMPTY);
+
+  async function apply(change: (contents: Contents) => Partial<Contents> | false) {
+    const before = await load();
+    const changes = change(before);
+    if (!changes) return;
+    const after = { ...before, ...changes };
+    const empty = !after.signIn && after.toRevoke.length === 0;
+    // Failing to record a sign-out must not leave the tokens behind.
+    await (empty ? vault.clear() : vault.write(JSON.stringify(after))).catch(() =>
+      after.signIn?.id === before.signIn?.id ? undefined : vault.clear(),
+    );
+  }
+
+  return {
+    read: () => turn.then(load),
+    update: (change: Parameters<typeof apply>[0]) =>
+      (turn = turn.then(() => apply(change)).catch(() => {})),
+  };
+}
