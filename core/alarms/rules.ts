@@ -18,6 +18,9 @@ export const CODES = {
 export const FRESH_TANK_LOW_PCT = 15;
 export const WASTE_TANK_FULL_PCT = 85;
 
+/** The server raises "no data" once a unit's newest sample is this old. */
+export const SILENCE_MS = 15 * MINUTE;
+
 /** No rule clears faster, so two episodes of one code always lie at least this far apart. */
 export const SHORTEST_CLEAR_MS = MINUTE;
 

@@ -6,7 +6,7 @@ import { deviceParams } from './devices';
 import { defineRoute } from './route';
 
 /** Made up by the phone. It is no secret: only the sign-in that registered it can use it. */
-const pushTokenSchema = z.uuid();
+const pushTokenSchema = z.string().regex(/^[\w-]{1,200}$/);
 const tokenParams = z.object({ token: pushTokenSchema });
 
 export const notificationPrefSchema = z.object({
@@ -55,11 +55,14 @@ export const registerPushToken = defineRoute({
   params: tokenParams,
 });
 
-const addressed = { id: z.string(), deviceId: z.string(), nickname: z.string() };
-const pushMessageSchema = z.discriminatedUnion('kind', [
-  z.object({ ...addressed, kind: z.enum(['raised', 'cleared']), alarm: alarmSchema }),
-  z.object({ ...addressed, kind: z.literal('test') }),
+const noticeSchema = z.discriminatedUnion('kind', [
+  z.object({ kind: z.enum(['raised', 'cleared']), deviceId: z.string(), alarm: alarmSchema }),
+  z.object({ kind: z.literal('test'), deviceId: z.string() }),
 ]);
+/** Something to tell a device's owner. */
+export type Notice = z.infer<typeof noticeSchema>;
+
+const pushMessageSchema = noticeSchema.and(z.object({ id: z.string(), nickname: z.string() }));
 export type PushMessage = z.infer<typeof pushMessageSchema>;
 
 export const OUTBOX_PAGE = 100;

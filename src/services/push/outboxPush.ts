@@ -1,0 +1,126 @@
+import { isApiError } from '@sunberth/core/api/errors';
+import {
+  OUTBOX_PAGE,
+  OUTBOX_WAIT_S,
+  readOutbox,
+  registerPushToken,
+} from '@sunberth/core/api/notifications';
+import { SECOND, sleep, type Clock } from '@sunberth/core/clock';
+import { z } from 'zod';
+import type { Cryptography, KeyValueStorage, Lifecycle } from '../platform';
+import { createPresenter } from './presenter';
+import type { BackgroundSchedule, NotificationTray, PushContext, PushService } from './pushService';
+
+const STORAGE_KEY = 'push';
+const FIRST_RETRY_MS = SECOND / 2;
+const LONGEST_RETRY_MS = 30 * SECOND;
+
+const registrationSchema = z.object({ version: z.literal(1), token: z.string(), cursor: z.int() });
+type Registration = z.infer<typeof registrationSchema>;
+
+interface Dependencies extends PushContext {
+  clock: Clock;
+  storage: KeyValueStorage;
+  lifecycle: Lifecycle;
+  crypto: Pick<Cryptography, 'randomUuid'>;
+  tray: NotificationTray;
+  background: BackgroundSchedule;
+}
+
+/** Push without a vendor: the phone reads the server's outbox, and shows what it finds. */
+export function createOutboxPush(dependencies: Dependencies): PushService {
+  const { cloud, clock, storage, lifecycle, crypto, tray, background, language } = dependencies;
+  const { present, nameChannels, ...presenter } = createPresenter(tray, language);
+  let registration: Promise<Registration> | undefined;
+  let wanted = false;
+  let listening: AbortController | undefined;
+  /** Covers a page that is read twice: after a failure half-way, or by a background wake. */
+  const shown = new Set<string>();
+
+  // With a full disk, delivery goes on from the cursor in memory.
+  const save = (current: Registration) =>
+    storage.set(STORAGE_KEY, JSON.stringify(current)).catch(() => {});
+
+  async function restoreOrRegister(): Promise<Registration> {
+    const stored = await storage
+      .get(STORAGE_KEY)
+      .then((text) => registrationSchema.parse(JSON.parse(text ?? '')))
+      .catch(() => undefined);
+    if (stored) return stored;
+    const fresh: Registration = { version: 1, token: crypto.randomUuid(), cursor: 0 };
+    await cloud.call(registerPushToken, { params: { token: fresh.token } });
+    await save(fresh);
+    return fresh;
+  }
+
+  const registered = () =>
+    (registration ??= restoreOrRegister().catch((error: unknown) => {
+      registration = undefined;
+      throw error;
+    }));
+
+  async function forget() {
+    await storage.remove(STORAGE_KEY).catch(() => {});
+    registration = undefined;
+  }
+
+  /** Shows one page, and resolves with whether another may follow. */
+  async function readPage(waitS: number, signal?: AbortSignal): Promise<boolean> {
+    const current = await registered();
+    const request = { params: { token: current.token }, query: { cursor: current.cursor, waitS } };
+    try {
+      const { messages, cursor } = await cloud.call(readOutbox, { ...request, signal });
+      for (const message of messages) {
+        if (shown.has(message.id)) continue;
+        await present(message);
+        shown.add(message.id);
+      }
+      if (cursor !== current.cursor) await save(Object.assign(current, { cursor }));
+      return messages.length === OUTBOX_PAGE;
+    } catch (error) {
+      // The token ended with an earlier sign-in.
+      if (isApiError(error, 'not_found')) await forget();
+      throw error;
+    }
+  }
+
+  async function listen(signal: AbortSignal) {
+    let retryMs = FIRST_RETRY_MS;
+    while (!signal.aborted) {
+      try {
+        await readPage(OUTBOX_WAIT_S, signal);
+        retryMs = FIRST_RETRY_MS;
+      } catch {
+        await sleep(clock, retryMs, signal);
+        retryMs = Math.min(2 * retryMs, LONGEST_RETRY_MS);
+      }
+    }
+  }
+
+  function listenWhileInFront() {
+    listening?.abort();
+    listening = wanted && lifecycle.isForeground() ? new AbortController() : undefined;
+    if (listening) void listen(listening.signal);
+  }
+
+  lifecycle.onForeground(listenWhileInFront);
+  cloud.store.subscribe((now, before) => {
+    if (!before.signedIn || now.signedIn) return;
+    wanted = false;
+    listenWhileInFront();
+    void Promise.allSettled([forget(), tray.clear(), background.setWanted(false)]);
+  });
+
+  return {
+    ...presenter,
+    async register() {
+      wanted = true;
+      if (!listening) listenWhileInFront();
+      await Promise.all([nameChannels(), background.setWanted(true)]);
+      return (await registered()).token;
+    },
+    async collect() {
+      while (cloud.store.getState().signedIn && (await readPage(0)));
+    },
+  };
+}
