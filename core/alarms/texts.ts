@@ -1,5 +1,5 @@
 import type { Alarm } from '../api/alarms';
-import type { PushMessage } from '../api/notifications';
+import type { Notice } from '../api/notifications';
 import type { Language } from '../languages';
 import de from '../locales/de/alarms.json';
 import en from '../locales/en/alarms.json';
@@ -30,7 +30,7 @@ export function describeAlarm(language: Language, alarm: { code: number; value?:
 }
 
 /** What a notification or a mail says. */
-export function describeMessage(language: Language, message: PushMessage) {
+export function describeMessage(language: Language, message: Notice & { nickname: string }) {
   const { notice } = ALARM_TEXTS[language];
   const word = (severity: Severity, title: string, body: string) => ({
     severity,
