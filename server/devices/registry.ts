@@ -11,23 +11,30 @@ export interface UnitCredentials {
 /** A secret has 256 random bits, so a fast hash protects it. */
 export const hashUnitSecret = (secret: string) => hash('sha256', secret, 'buffer');
 
-const issueCredentials = (model: string): UnitCredentials => ({
+export const issueCredentials = (model: string): UnitCredentials => ({
   serial: issueSerial(model, randomBytes(SERIAL_RANDOM_CHARACTERS)),
   secret: randomBytes(32).toString('base64url'),
 });
 
-/** The unit's first report replaces what is assumed of it here. */
+/** Until the unit describes itself in its first report. */
+export const assumedCapabilities = (type: DeviceType): Capability[] =>
+  isControlUnit(type) ? ['wifi', 'history', 'switches'] : ['wifi', 'history'];
+
 export async function registerUnit(
   db: Queryable,
   { model, type }: { model: string; type: DeviceType },
   credentials = issueCredentials(model),
 ): Promise<UnitCredentials> {
-  const capabilities: Capability[] = ['wifi', 'history'];
-  if (isControlUnit(type)) capabilities.push('switches');
   await db.query(
     `INSERT INTO units (serial, secret_hash, model, type, capabilities)
      VALUES ($1, $2, $3, $4, $5)`,
-    [credentials.serial, hashUnitSecret(credentials.secret), model, type, capabilities],
+    [
+      credentials.serial,
+      hashUnitSecret(credentials.secret),
+      model,
+      type,
+      assumedCapabilities(type),
+    ],
   );
   return credentials;
 }
