@@ -42,7 +42,7 @@ const cellVolts = spec('V', 0, 5);
 const dailyCounter = spec('Wh', 0, 1_000_000);
 const lifetimeCounter = spec('Wh', 0, 2 ** 32 * 100);
 
-/** Every value that a device can report. */
+/** Every value that a device can report. The server stores one by its place here: add at the end. */
 export const VALUE_SPECS = {
   socPct: percent,
   batteryV: spec('V', 0, 80),

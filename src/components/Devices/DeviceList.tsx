@@ -1,0 +1,81 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { Layout } from '../../constants/Layout';
+import { useServices } from '../../context/ServicesContext';
+import { useDevices } from '../../hooks/useDevice';
+import { useHeaderActions } from '../../hooks/useHeaderActions';
+import { useAppNavigation } from '../../navigation/routes';
+import { Callout } from '../ui/Callout';
+import { IconButton } from '../ui/IconButton';
+import { ListCell } from '../ui/ListCell';
+import { usePagePadding } from '../ui/Page';
+import { Section } from '../ui/Section';
+import { AddButtons } from './AddButtons';
+import { DeviceRow } from './DeviceRow';
+import { NoDevices } from './NoDevices';
+import { useRefresh } from './useRefresh';
+
+export function DeviceList() {
+  const { t } = useTranslation(['devices', 'common']);
+  const navigation = useAppNavigation();
+  const devices = useDevices();
+  const padding = usePagePadding();
+  const storageFails = useStore(useServices().storage.store, (state) => state.failing);
+  const { refreshing, refresh } = useRefresh();
+
+  useHeaderActions(
+    useMemo(
+      () => (
+        <>
+          <IconButton
+            icon="refresh"
+            tone="onHeader"
+            label={t('common:action.refresh')}
+            busy={refreshing}
+            onPress={refresh}
+          />
+          <IconButton
+            icon="cog"
+            tone="onHeader"
+            label={t('common:screen.Settings')}
+            onPress={() => navigation.navigate('Settings')}
+          />
+        </>
+      ),
+      [t, navigation, refreshing, refresh],
+    ),
+  );
+
+  if (devices.length === 0) return <NoDevices />;
+  return (
+    <FlashList
+      data={devices}
+      keyExtractor={(device) => device.id}
+      renderItem={({ item, index }) => (
+        <ListCell first={index === 0} last={index === devices.length - 1}>
+          <DeviceRow device={item} />
+        </ListCell>
+      )}
+      refreshing={refreshing}
+      onRefresh={refresh}
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={padding}
+      ListHeaderComponent={
+        <View style={styles.head}>
+          {storageFails && <Callout kind="fault" text={t('list.storageFull')} />}
+          <Section icon="devices" title={t('list.mine')} />
+        </View>
+      }
+      ListFooterComponent={<AddButtons />}
+      ListFooterComponentStyle={styles.foot}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  head: { gap: Layout.gap, paddingBottom: 10 },
+  foot: { paddingTop: Layout.gap },
+});

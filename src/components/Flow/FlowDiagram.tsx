@@ -1,0 +1,40 @@
+import type { Values } from '@sunberth/core/values';
+import { StyleSheet, View } from 'react-native';
+import { useLayout } from '../../hooks/useLayout';
+import { ChargeRing } from './ChargeRing';
+import { FlowNode, type FLOW_LOOKS } from './FlowNode';
+
+type Flow = keyof typeof FLOW_LOOKS;
+
+interface Props {
+  /** A flow is drawn if its key is there, and shows a dash if its value is undefined. */
+  values: Pick<Values, Flow | 'socPct'>;
+  stale: boolean;
+}
+
+/** Sources, battery and loads, from left to right. */
+export function FlowDiagram({ values, stale }: Props) {
+  const { cramped } = useLayout();
+  // Solar and loads keep their places at 0 W; the engine and shore power come and go.
+  const isDrawn = (flow: Flow) =>
+    flow in values && (values[flow] !== 0 || flow === 'solarW' || flow === 'loadW');
+  const nodes = (...flows: Flow[]) => (
+    <View style={styles.side}>
+      {flows.filter(isDrawn).map((flow) => (
+        <FlowNode key={flow} flow={flow} watts={values[flow]} stale={stale} />
+      ))}
+    </View>
+  );
+  return (
+    <View style={styles.diagram}>
+      {nodes('solarW', 'alternatorW', 'shoreW')}
+      <ChargeRing socPct={values.socPct} size={cramped ? 96 : 120} stale={stale} />
+      {nodes('loadW')}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  diagram: { flexDirection: 'row', alignItems: 'center', gap: 2, marginHorizontal: -10 },
+  side: { flex: 1, gap: 10 },
+});

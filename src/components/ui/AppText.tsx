@@ -1,0 +1,21 @@
+import { Text, type TextProps } from 'react-native';
+import type { Tone } from '../../constants/Colors';
+import { Typography, type TextVariant } from '../../constants/Typography';
+import { useColors } from '../../context/ThemeContext';
+
+interface Props extends TextProps {
+  variant?: TextVariant;
+  tone?: Tone;
+  centered?: boolean;
+}
+
+export function AppText({ variant = 'body', tone = 'text', centered, style, ...rest }: Props) {
+  const color = useColors()[tone];
+  return (
+    <Text
+      maxFontSizeMultiplier={2}
+      style={[Typography[variant], { color }, centered && { textAlign: 'center' }, style]}
+      {...rest}
+    />
+  );
+}

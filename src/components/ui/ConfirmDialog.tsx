@@ -1,0 +1,83 @@
+import type { PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { Dialog } from 'react-native-paper';
+import { Layout } from '../../constants/Layout';
+import { ActionButton } from './ActionButton';
+import { AppText } from './AppText';
+
+interface Props extends PropsWithChildren {
+  title: string;
+  text?: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  onConfirm: () => void;
+  onCancel: () => void;
+  destructive?: boolean;
+  busy?: boolean;
+  confirmDisabled?: boolean;
+}
+
+/** Open for as long as it is mounted. A tap beside it does nothing, so typed text is not lost. */
+export function ConfirmDialog(props: Props) {
+  const { title, text, confirmLabel, cancelLabel, onConfirm, onCancel, children } = props;
+  const { t } = useTranslation();
+  return (
+    // The modal gives Paper's dialog what it lacks: a role, a name, held focus and a keyboard inset.
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onCancel}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <View style={styles.fill}>
+          <Dialog visible dismissable={false} style={styles.dialog}>
+            <ScrollView
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}
+            >
+              <AppText variant="heading" role="heading" aria-level={2}>
+                {title}
+              </AppText>
+              {text !== undefined && <AppText>{text}</AppText>}
+              {children}
+            </ScrollView>
+            <View style={styles.actions}>
+              <ActionButton
+                kind="plain"
+                label={cancelLabel ?? t('action.cancel')}
+                onPress={onCancel}
+                style={styles.action}
+              />
+              <ActionButton
+                label={confirmLabel}
+                onPress={onConfirm}
+                destructive={props.destructive}
+                busy={props.busy}
+                disabled={props.confirmDisabled}
+                style={styles.action}
+              />
+            </View>
+          </Dialog>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  dialog: {
+    alignSelf: 'center',
+    width: '90%',
+    maxWidth: 440,
+    maxHeight: '90%',
+    borderRadius: Layout.cardRadius,
+  },
+  content: { gap: Layout.gap, paddingHorizontal: 20, paddingBottom: 4 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap-reverse', gap: 8, padding: Layout.gutter },
+  action: { flexGrow: 1, maxWidth: '100%' },
+});

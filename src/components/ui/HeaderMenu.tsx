@@ -1,0 +1,75 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Menu } from 'react-native-paper';
+import { Layout } from '../../constants/Layout';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { IconButton } from './IconButton';
+import { Touchable } from './Touchable';
+
+export interface MenuItem {
+  icon: IconName;
+  label: string;
+  onPress: () => void;
+}
+
+/** The three-dot menu of a header. Items that are false are left out. */
+export function HeaderMenu({ items }: { items: (MenuItem | false | undefined)[] }) {
+  const { t } = useTranslation();
+  const [open, setOpen] = useState(false);
+  const anchor = (
+    <IconButton
+      icon="dots-vertical"
+      tone="onHeader"
+      label={t('action.more')}
+      onPress={() => setOpen(true)}
+    />
+  );
+  if (!open) return anchor;
+
+  const choose = (item: MenuItem) => {
+    setOpen(false);
+    item.onPress();
+  };
+  return (
+    <Menu
+      visible
+      anchor={anchor}
+      anchorPosition="bottom"
+      onDismiss={() => setOpen(false)}
+      overlayAccessibilityLabel={t('action.close')}
+      contentStyle={styles.menu}
+    >
+      <View role="menu">
+        {items.map(
+          (item) =>
+            item && (
+              <Touchable
+                key={item.label}
+                role="menuitem"
+                onPress={() => choose(item)}
+                style={styles.item}
+              >
+                <Icon name={item.icon} tone="muted" />
+                <AppText variant="label" style={styles.label}>
+                  {item.label}
+                </AppText>
+              </Touchable>
+            ),
+        )}
+      </View>
+    </Menu>
+  );
+}
+
+const styles = StyleSheet.create({
+  menu: { borderRadius: Layout.listRadius, maxWidth: 300 },
+  item: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: Layout.gap,
+    paddingHorizontal: Layout.gutter,
+  },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,92 @@
+import { useRef } from 'react';
+import { StyleSheet } from 'react-native';
+import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
+import { Layout } from '../../constants/Layout';
+import { useColors } from '../../context/ThemeContext';
+import { NO_VALUE } from '../../services/language/formatter';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import type { ChoiceProps } from './Segmented';
+import { Touchable } from './Touchable';
+
+/**
+ * A dropdown. The library places and shows the list; the button and the items are ours, because
+ * its own have no role. The button is named "label: choice".
+ */
+export function Select<Value>(props: ChoiceProps<Value> & { disabled?: boolean }) {
+  const { label, options, value, onChange, disabled } = props;
+  const colors = useColors();
+  const dropdown = useRef<IDropdownRef>(null);
+  const chosen = options.find((option) => option.value === value)?.label ?? NO_VALUE;
+
+  function choose(option: { value: Value }) {
+    dropdown.current?.close();
+    onChange(option.value);
+  }
+
+  const renderButton = (open?: boolean) => (
+    <Touchable
+      aria-label={`${label}: ${chosen}`}
+      aria-expanded={open}
+      disabled={disabled}
+      onPress={() => dropdown.current?.open()}
+      style={[styles.line, styles.button, { borderColor: disabled ? colors.line : colors.muted }]}
+    >
+      <AppText style={styles.label}>{chosen}</AppText>
+      <Icon
+        name={open ? 'chevron-up' : 'chevron-down'}
+        size={20}
+        tone={disabled ? 'muted' : 'text'}
+      />
+    </Touchable>
+  );
+
+  const renderItem = (option: (typeof options)[number]) => (
+    <Touchable
+      role="radio"
+      aria-checked={option.value === value}
+      onPress={() => choose(option)}
+      style={styles.line}
+    >
+      <AppText style={styles.label}>{option.label}</AppText>
+      {option.value === value && <Icon name="check" size={18} tone="accent" />}
+    </Touchable>
+  );
+
+  return (
+    <Dropdown
+      ref={dropdown}
+      // The library writes to its items.
+      data={options.map((option) => ({ ...option }))}
+      labelField="label"
+      valueField="label"
+      itemAccessibilityLabelField="none"
+      disable={disabled}
+      onChange={choose}
+      autoScroll={false}
+      renderLeftIcon={renderButton}
+      renderRightIcon={() => null}
+      renderItem={renderItem}
+      style={styles.select}
+      placeholderStyle={styles.hidden}
+      selectedTextStyle={styles.hidden}
+      containerStyle={[styles.list, { backgroundColor: colors.card, borderColor: colors.line }]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  select: { minWidth: 160, maxWidth: '100%' },
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+    paddingLeft: 12,
+    paddingRight: 8,
+    paddingVertical: 4,
+  },
+  button: { flexGrow: 1, flexShrink: 1, borderWidth: 1, borderRadius: Layout.fieldRadius },
+  label: { flexGrow: 1, flexShrink: 1 },
+  list: { borderRadius: Layout.fieldRadius, overflow: 'hidden' },
+  hidden: { display: 'none' },
+});

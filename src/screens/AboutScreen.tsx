@@ -1,0 +1,5 @@
+import { About } from '../components/About/About';
+
+export function AboutScreen() {
+  return <About />;
+}

@@ -1,0 +1,5 @@
+import { DeviceList } from '../components/Devices/DeviceList';
+
+export function DevicesScreen() {
+  return <DeviceList />;
+}

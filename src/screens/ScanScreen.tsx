@@ -1,0 +1,5 @@
+import { NearbyDevices } from '../components/Scan/NearbyDevices';
+
+export function ScanScreen() {
+  return <NearbyDevices />;
+}

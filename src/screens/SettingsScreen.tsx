@@ -1,0 +1,12 @@
+import { DisplaySettings } from '../components/Settings/DisplaySettings';
+import { HelpLinks } from '../components/Settings/HelpLinks';
+import { Page } from '../components/ui/Page';
+
+export function SettingsScreen() {
+  return (
+    <Page>
+      <DisplaySettings />
+      <HelpLinks />
+    </Page>
+  );
+}

@@ -1,0 +1,4 @@
+import { ChannelList } from '../components/Switches/ChannelList';
+import { withDevice } from '../navigation/withDevice';
+
+export const SwitchesScreen = withDevice(ChannelList);

@@ -1,0 +1,5 @@
+import { Tour } from '../components/Tour/Tour';
+
+export function TourScreen() {
+  return <Tour />;
+}

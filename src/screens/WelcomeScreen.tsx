@@ -1,0 +1,5 @@
+import { Welcome } from '../components/Welcome/Welcome';
+
+export function WelcomeScreen() {
+  return <Welcome />;
+}

@@ -1,0 +1,5 @@
+import type { BaseServices } from '../baseServices';
+
+export function createAccountService(_services: BaseServices) {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { BaseServices } from '../baseServices';
+
+export function createAlarmsService(_services: BaseServices) {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { BaseServices } from '../baseServices';
+
+export function createNotificationsService(_services: BaseServices) {
+  return {};
+}
