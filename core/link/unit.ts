@@ -1,6 +1,7 @@
 import { z } from 'zod';
-import type { Cancel } from '../clock';
+import type { Cancel, Clock } from '../clock';
 import { capabilitySchema, deviceTypeSchema, type Sample } from '../device';
+import type { Registers } from '../profiles/fields';
 import type { RadioLink } from './radio';
 
 /** What identifying a unit found. The phone stores it, so the next connection starts with values. */
@@ -22,6 +23,10 @@ export const unitIdentitySchema = z.object({
 });
 export type UnitIdentity = z.infer<typeof unitIdentitySchema>;
 
+export const OWN_PROFILE_ID = 'sunberth';
+export const speaksOurProtocol = ({ profile }: Pick<UnitIdentity, 'profile'>) =>
+  profile === OWN_PROFILE_ID;
+
 /** A user's command goes before a poll, and a poll before background work. */
 export type Priority = 'command' | 'poll' | 'background';
 
@@ -29,7 +34,14 @@ export type Priority = 'command' | 'poll' | 'background';
 export interface Unit {
   readonly identity: UnitIdentity;
   readonly link: RadioLink;
+  readonly radioName?: string;
+  readonly clock: Clock;
+  /** Like every request, it rejects with a `RequestError` or a `RefusalError`. */
   read(register: number, count: number, priority: Priority): Promise<number[]>;
+  /** Reads any registers of the unit's table, in as few requests as the unit allows. */
+  readAll(registers: readonly number[], priority: Priority): Promise<Registers>;
+  /** A message and its reply on the bulk channel. Only units that speak our protocol are asked. */
+  ask(opcode: number, payload?: Uint8Array, timeoutMs?: number): Promise<Uint8Array>;
   /** Resolves on the acknowledgement, which proves nothing: read the register back. */
   write(register: number, value: number): Promise<void>;
   /** Reads a sample now, ahead of the polls, and reports it like any other. */

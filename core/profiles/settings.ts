@@ -41,6 +41,18 @@ export const SETTING_KINDS = {
 };
 export type SettingKey = keyof typeof SETTING_KINDS;
 
+export const OFF_ON = ['off', 'on'];
+export const CHARGE_SOURCES = ['solarFirst', 'mainsFirst', 'solarAndMains', 'solarOnly'];
+export const OUTPUT_PRIORITIES = ['solarFirst', 'mainsFirst', 'solarBatteryMains'];
+/** `afterDusk` is on for as many hours as its raw value. 16 is a factory test. */
+export const LOAD_MODES = [
+  'duskToDawn',
+  ...Array<string>(14).fill('afterDusk'),
+  'manual',
+  null,
+  'alwaysOn',
+];
+
 export interface SettingOption {
   key: string;
   raw: number;
@@ -74,6 +86,8 @@ export interface SettingsReading {
   /** 12, 24, 36 or 48. Only the best guess while in doubt. */
   systemV: number;
   systemVInDoubt: boolean;
+  /** A battery dictates the charge voltages, so the unit ignores writes to them. */
+  bmsLinked: boolean;
 }
 
 /** A raw value in true units, free of binary noise: 144 tenths per 12 V at 24 V is 28.8. */

@@ -16,4 +16,6 @@ export interface SimulatedUnit {
   answer(frame: Uint8Array): Uint8Array | undefined;
   /** Only on units that speak our protocol. */
   bulk?: BulkHandler;
+  /** Its radio is off meanwhile. */
+  isRestarting?(): boolean;
 }

@@ -1,0 +1,177 @@
+import { range, spanOf } from '../profiles/fields';
+import { controller } from '../profiles/models/controller';
+import type { Profile } from '../profiles/profile';
+import { otherProfile, profileOf, PROFILES } from '../profiles/profiles';
+import type { Read } from '../protocol/description';
+import { ownProfile } from '../protocol/ownProfile';
+import { OWN_ADDRESS } from '../protocol/registers';
+import { ifUnserved, withRetries, wordsOf } from './errors';
+import { ANY_ADDRESS, readRequest } from './frames';
+import { identify, readField } from './identify';
+import { REPLY_TIMEOUT_MS, type Queue } from './queue';
+import type { RadioLink } from './radio';
+import { createReplyReader } from './replyReader';
+import { speaksOurProtocol, type UnitIdentity } from './unit';
+
+/** Most addresses are empty. A unit that answers later than this is still heard, and asked again. */
+const PROBE_TIMEOUT_MS = 500;
+const PROBES_LISTENED_FOR = 8;
+const ALL_ADDRESSES = range(1, 247);
+const OWN_ATTEMPTS = 3;
+
+/** One table for each distinct signature read, since some units ignore a read that they lack. */
+const PROBE_PROFILES = PROFILES.filter(
+  (profile) => profile === PROFILES.find((first) => signatureKey(first) === signatureKey(profile)),
+);
+
+function signatureKey({ signature }: Profile) {
+  return spanOf(signature).join('+');
+}
+
+interface Place {
+  address: number;
+  profile: Profile;
+}
+
+const withEveryProbe = (addresses: number[]): Place[] =>
+  PROBE_PROFILES.flatMap((profile) => addresses.map((address) => ({ address, profile })));
+
+/** Each table's first address, then each one's second, and so on. */
+const LIKELY_PLACES: Place[] = PROFILES.flatMap((profile) =>
+  profile.addresses.map((address, rank) => ({ address, profile, rank })),
+).sort((one, other) => one.rank - other.rank);
+
+interface SearchOptions {
+  link: RadioLink;
+  queue: Queue;
+  radioName?: string;
+  known: UnitIdentity[];
+  /** Also for a known unit, with what it says of itself now. */
+  onFound: (identity: UnitIdentity) => void;
+  /** The likely places have been tried. The search goes on. */
+  onLikelyDone: () => void;
+}
+
+/** Finds and identifies every unit behind a radio, in idle time. Rejects when the link closes. */
+export async function searchUnits({
+  link,
+  queue,
+  radioName,
+  known,
+  onFound,
+  onLikelyDone,
+}: SearchOptions): Promise<void> {
+  const found = new Map<number, UnitIdentity>();
+  const tried = new Set<string>();
+  /** A unit that is reached at 255, and must not count again when its own address turns up. */
+  let unplaced = known.find(({ address }) => address === ANY_ADDRESS);
+  let missed: (Place & { readReply: ReturnType<typeof createReplyReader> })[] = [];
+  const answeredLate: Place[] = [];
+
+  const readAt =
+    (address: number): Read =>
+    (register, count) =>
+      withRetries(2, () =>
+        queue.send(readRequest(address, register, count), { priority: 'idle' }),
+      ).then(wordsOf);
+
+  /** Any reply proves presence, an exception too. */
+  async function examine({ address, profile }: Place, timeoutMs: number) {
+    const request = readRequest(address, ...spanOf(profile.signature));
+    const reply = await queue.send(request, { priority: 'idle', timeoutMs }).catch(ifUnserved);
+    if (reply) {
+      const identity = await identify(readAt(address), { address, radioName, likely: profile });
+      return { identity, answeredFrom: reply.address };
+    }
+    if (timeoutMs < REPLY_TIMEOUT_MS) {
+      missed = [...missed, { address, profile, readReply: createReplyReader(request) }].slice(
+        -PROBES_LISTENED_FOR,
+      );
+    }
+    return undefined;
+  }
+
+  function report(identity: UnitIdentity): void {
+    found.set(identity.address, identity);
+    if (identity.address !== ANY_ADDRESS && isSameModel(identity, unplaced)) unplaced = undefined;
+    else onFound(identity);
+  }
+
+  async function visit(place: Place, timeoutMs = REPLY_TIMEOUT_MS) {
+    const there = !found.has(place.address) && (await examine(place, timeoutMs));
+    if (there) report(there.identity);
+  }
+
+  async function sweep(places: Place[], isDone = () => false): Promise<void> {
+    for (const place of places) {
+      const key = `${place.address}:${signatureKey(place.profile)}`;
+      if (tried.has(key) || isDone()) continue;
+      tried.add(key);
+      await visit(place, PROBE_TIMEOUT_MS);
+      for (const late of answeredLate.splice(0)) await visit(late);
+    }
+  }
+
+  /** Asks "whoever is there", then prefers its own address, which still works once it has company. */
+  async function askAnyone(profile: Profile): Promise<void> {
+    const there = await examine({ address: ANY_ADDRESS, profile }, REPLY_TIMEOUT_MS);
+    if (!there) return;
+    const { identity, answeredFrom } = there;
+    const { ownAddress, addresses } = profileOf(identity);
+    const stated =
+      answeredFrom === ANY_ADDRESS
+        ? await readField(readAt(ANY_ADDRESS), ownAddress)
+        : answeredFrom;
+    const isPlaced = () =>
+      [...found.values()].some((unit) => unit.address === stated || isSameModel(unit, identity));
+
+    if (stated && ALL_ADDRESSES.includes(stated)) await visit({ address: stated, profile });
+    await sweep(
+      addresses.map((address) => ({ address, profile })),
+      isPlaced,
+    );
+    if (!isPlaced()) {
+      report(identity);
+      unplaced = identity;
+    }
+  }
+
+  /** A unit of ours is alone behind its radio. The first request after connecting can be lost. */
+  async function findOwnUnit(): Promise<void> {
+    for (let attempt = 1; attempt <= OWN_ATTEMPTS && found.size === 0; attempt++) {
+      const there = await examine({ address: OWN_ADDRESS, profile: ownProfile }, REPLY_TIMEOUT_MS);
+      if (there && speaksOurProtocol(there.identity)) report(there.identity);
+    }
+    onLikelyDone();
+  }
+
+  async function findStockUnits(): Promise<void> {
+    for (const unit of known) {
+      const profile = profileOf(unit);
+      const places =
+        profile === otherProfile ? withEveryProbe([unit.address]) : [{ ...unit, profile }];
+      for (const place of places) await visit(place);
+    }
+    for (const profile of PROBE_PROFILES) {
+      if (found.size === 0) await askAnyone(profile);
+      // Units that share a radio garble 255, so their first addresses are not kept waiting.
+      await sweep(LIKELY_PLACES.slice(0, PROFILES.length));
+    }
+    await sweep(LIKELY_PLACES);
+    // Once more, since the first request after connecting can be lost.
+    if (found.size === 0) await askAnyone(controller);
+    onLikelyDone();
+    await sweep(withEveryProbe(otherProfile.addresses));
+    // This takes minutes, so it is done only the first time.
+    if (known.length === 0) await sweep(withEveryProbe(ALL_ADDRESSES));
+  }
+
+  if (link.bulk) return findOwnUnit();
+  const stopListening = link.frames.onBytes((bytes) => {
+    answeredLate.push(...missed.filter(({ readReply }) => readReply(bytes)));
+  });
+  return findStockUnits().finally(stopListening);
+}
+
+const isSameModel = (one: UnitIdentity, other?: UnitIdentity) =>
+  one.profile === other?.profile && one.model === other.model;
