@@ -5,6 +5,7 @@ import { createMessageReader, isFirmwarePacket, toPackets } from '@sunberth/core
 import { OWN_ADDRESS, SETTING_VALUES, SWITCH_COMMANDS } from '@sunberth/core/protocol/registers';
 import type { WifiOutcome, WifiStatus } from '@sunberth/core/protocol/wifi';
 import { createNanoEvents, type Emitter } from 'nanoevents';
+import { createBootloader } from './bootloader';
 import { answerFrame, EXCEPTIONS } from './modbusServer';
 import { createMessageServer } from './ownMessages';
 import { wordsFrom } from './ownRegisters';
@@ -20,13 +21,6 @@ const CHANNEL_NAMES: Partial<Record<DeviceType, string[]>> = {
   cu4: ['Lights', 'Water pump', 'Fridge', 'Roof fan'],
 };
 
-interface BootloaderHost {
-  model: string;
-  clock: Clock;
-  version(): string;
-  restart(version: string): void;
-}
-
 export interface OwnUnitOptions extends Partial<OwnDescription> {
   clock: Clock;
   type: DeviceType;
@@ -35,14 +29,13 @@ export interface OwnUnitOptions extends Partial<OwnDescription> {
   firmwareVersion?: string;
   /** By default any password opens any network in `state.networks`. */
   joinWifi?: (ssid: string, password: string) => WifiOutcome;
-  /** Gets the firmware packets. */
-  bootloader?: (host: BootloaderHost) => BulkHandler;
 }
 
 /** A unit that speaks our protocol. It only serves its state; physics come from outside. */
 export interface OwnUnit extends SimulatedUnit, OwnDescription {
   state: OwnState;
-  events: Pick<Emitter<OwnEvents>, 'on'>;
+  events: Emitter<OwnEvents>;
+  bootloader: ReturnType<typeof createBootloader>;
   /** In true units. */
   setting(key: SettingKey): number | undefined;
   /** Drops the link, and is back after a moment. */
@@ -119,20 +112,15 @@ export function createOwnUnit(options: OwnUnitOptions): OwnUnit {
       wordsFrom(register, description, state).slice(0, count),
     write,
   };
-  const bootloader = options.bootloader?.({
-    model,
-    clock,
-    version: () => state.firmwareVersion,
-    restart,
-  });
+  const bootloader = createBootloader({ model, clock, restart });
 
   const bulk: BulkHandler = (port) => {
     connection = port;
-    const receiveFirmware = bootloader?.(port);
+    const receiveFirmware = bootloader.connect(port);
     const readMessage = createMessageReader();
     const serve = createMessageServer({ clock, state, join });
     return (packet) => {
-      if (isFirmwarePacket(packet)) return receiveFirmware?.(packet);
+      if (isFirmwarePacket(packet)) return receiveFirmware(packet);
       const message = readMessage(packet);
       if (!message) return;
       for (const piece of toPackets({ ...message, body: serve(message) }, port.packetBytes))
