@@ -72,8 +72,11 @@ export function createOutboxPush(dependencies: Dependencies): PushService {
       const { messages, cursor } = await cloud.call(readOutbox, { ...request, signal });
       for (const message of messages) {
         if (shown.has(message.id)) continue;
-        await present(message);
         shown.add(message.id);
+        await present(message).catch((error: unknown) => {
+          shown.delete(message.id);
+          throw error;
+        });
       }
       if (cursor !== current.cursor) await save(Object.assign(current, { cursor }));
       return messages.length === OUTBOX_PAGE;
