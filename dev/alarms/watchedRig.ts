@@ -3,24 +3,11 @@ import { setNotificationPref, type NotificationPref } from '@sunberth/core/api/n
 import { postReport } from '@sunberth/core/api/reports';
 import { MINUTE, SECOND, systemClock } from '@sunberth/core/clock';
 import { CLOUD_INTERVAL_MS, type Sample } from '@sunberth/core/device';
-import type { Values } from '@sunberth/core/values';
 import { patrol } from '../../server/alarms/patrol';
 import { createTestPhone } from '../push/testPhone';
 import type { Fixtures } from '../server/fixtures';
 import { startTestServer } from '../server/testServer';
-
-type Reading = Values & Pick<Sample, 'faults'>;
-
-/** Samples after `start`. Each stretch is a duration and what the unit measures during it. */
-export function samplesAfter(start: number, ...stretches: [number, Reading][]): Sample[] {
-  return stretches
-    .flatMap(([ms, reading]) => Array<Reading>(Math.ceil(ms / CLOUD_INTERVAL_MS)).fill(reading))
-    .map(({ faults = [], ...values }, index) => ({
-      at: start + (index + 1) * CLOUD_INTERVAL_MS,
-      values: { socPct: 80, ...values },
-      faults,
-    }));
-}
+import { samplesAfter, type Reading } from './samples';
 
 interface RigOptions {
   account?: Parameters<Fixtures['addAccount']>[0];

@@ -2,7 +2,8 @@ import { CODES } from '@sunberth/core/alarms/rules';
 import { unbindDevice } from '@sunberth/core/api/devices';
 import { HOUR, MINUTE } from '@sunberth/core/clock';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { samplesAfter, startWatchingServer } from '../../dev/alarms/watchedRig';
+import { samplesAfter } from '../../dev/alarms/samples';
+import { startWatchingServer } from '../../dev/alarms/watchedRig';
 
 let server;
 beforeAll(async () => void (server = await startWatchingServer()));

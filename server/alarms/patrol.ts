@@ -64,8 +64,8 @@ async function noteUptime(db: Queryable, now: number): Promise<Date | undefined>
 }
 
 async function raiseSilences(db: Queryable, recently: Date) {
-  const { rows } = await db.query<{ deviceId: string; measuredAt: Date }>(
-    `SELECT device_id::text AS "deviceId", measured_at AS "measuredAt"
+  const { rows } = await db.query<{ deviceId: number; measuredAt: Date }>(
+    `SELECT device_id AS "deviceId", measured_at AS "measuredAt"
      FROM device_latest l JOIN devices ON id = device_id
      WHERE measured_at < $1 AND NOT EXISTS (
        SELECT FROM alarms WHERE device_id = l.device_id AND code = $2 AND cleared_at IS NULL)
@@ -82,7 +82,7 @@ async function raiseSilences(db: Queryable, recently: Date) {
     const episode = { code: CODES.noData, raisedAt: measuredAt.getTime() };
     return { deviceId, watch: withEpisode(watch, episode), episode };
   });
-  const alarms = silences.map(({ deviceId, episode }) => toAlarm(deviceId, episode));
+  const alarms = silences.map(({ deviceId, episode }) => toAlarm(String(deviceId), episode));
   await saveWatches(db, silences);
   await saveAlarms(db, alarms);
   return alarms;

@@ -2,7 +2,8 @@ import { CODES } from '@sunberth/core/alarms/rules';
 import { getAlarmStatus, setAlarmLevels } from '@sunberth/core/api/alarms';
 import { DAY, HOUR, MINUTE } from '@sunberth/core/clock';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { samplesAfter, startWatchingServer } from '../../dev/alarms/watchedRig';
+import { samplesAfter } from '../../dev/alarms/samples';
+import { startWatchingServer } from '../../dev/alarms/watchedRig';
 
 let server;
 beforeAll(async () => void (server = await startWatchingServer()));

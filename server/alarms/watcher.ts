@@ -56,19 +56,19 @@ function judgeNew(
   const caughtUp = (samples.at(-1)?.at ?? 0) >= recently;
   const wereActive = activeEpisodes(before);
   for (const episode of outcome.episodes) {
-    const alarm = toAlarm(deviceId, episode);
+    const alarm = toAlarm(String(deviceId), episode);
     alarms.push({ ...alarm, held: isActive(episode) && !caughtUp });
     const isNew = !wereActive.map(episodeId).includes(alarm.id);
     if (isNew && caughtUp && (episode.clearedAt ?? recently) >= recently) {
-      notices.push({ kind: 'raised', deviceId, alarm });
+      notices.push({ kind: 'raised', deviceId: alarm.deviceId, alarm });
     }
   }
 
   const silence = wereActive.find(({ code }) => code === CODES.noData);
   if (silence && caughtUp) {
-    const alarm = toAlarm(deviceId, { ...silence, clearedAt: recently + SILENCE_MS });
+    const alarm = toAlarm(String(deviceId), { ...silence, clearedAt: recently + SILENCE_MS });
     alarms.push(alarm);
-    notices.push({ kind: 'cleared', deviceId, alarm });
+    notices.push({ kind: 'cleared', deviceId: alarm.deviceId, alarm });
     watch = withoutCode(watch, CODES.noData);
   }
   if (watch !== before) watches.push({ deviceId, watch });
@@ -83,6 +83,6 @@ function judgeLate({ deviceId, intervalS, late }: DeviceNews, levels: Levels, fi
     // One that was under way when these samples begin is raised anew, a rule's delay later.
     const restartMs = (ruleFor(episode.code)?.raiseAfterMs ?? 0) + 2 * intervalS * SECOND;
     const reachMs = episode.raisedAt - first.at < restartMs ? restartMs : 0;
-    findings.lateAlarms.push({ ...toAlarm(deviceId, { ...episode, clearedAt }), reachMs });
+    findings.lateAlarms.push({ ...toAlarm(String(deviceId), { ...episode, clearedAt }), reachMs });
   }
 }

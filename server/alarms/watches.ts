@@ -3,15 +3,15 @@ import type { Levels } from '@sunberth/core/alarms/levels';
 import type { Queryable } from '../database/pool';
 
 export interface DeviceWatch {
-  deviceId: string;
+  deviceId: number;
   watch: Watch;
 }
 
 /** The caller holds these devices' rows of `device_latest` locked. */
-export async function readWatches(db: Queryable, deviceIds: string[]) {
+export async function readWatches(db: Queryable, deviceIds: number[]) {
   const { rows } = await db.query<DeviceWatch & { levels: Levels | null }>({
     name: 'readWatches',
-    text: `SELECT device_id::text AS "deviceId", watch, levels FROM alarm_watches
+    text: `SELECT device_id AS "deviceId", watch, levels FROM alarm_watches
            WHERE device_id = ANY($1) AND (watch <> '[]' OR levels IS NOT NULL)`,
     values: [deviceIds],
   });

@@ -77,7 +77,10 @@ test('a cursor cannot pass a message whose transaction is slow to commit', async
 
 test('a cursor from before a restore from backup comes back to the outbox’s end', async () => {
   const { phone, token } = await server.addRig();
-  const page = await phone.cloud.call(readOutbox, { params: { token }, query: { cursor: 2 ** 40 } });
+  const page = await phone.cloud.call(readOutbox, {
+    params: { token },
+    query: { cursor: 2 ** 40 },
+  });
   expect(page).toEqual({ messages: [], cursor: 0 });
 });
 

@@ -82,27 +82,38 @@ export function endUnseen(ledger: Ledger, isOver: (code: number) => boolean): Le
     );
 }
 
+const isFine = (code: number, sample: Sample, { levels }: Ledger) =>
+  ruleFor(code)?.judge(sample, levels) === 'fine';
+
 /** With the cloud out of touch, only Bluetooth samples can clear what it raised. */
-function takeOverFromCloud(ledger: Ledger, now: number): Ledger {
+function takeOverFromCloud(ledger: Ledger, sample: Sample): Ledger {
   const { cloud, watch } = ledger;
-  if (!cloud || now - cloud.judgedAt - cloud.skewMs <= FRESH_INTERVALS * CLOUD_INTERVAL_MS) {
-    return ledger;
-  }
+  if (!cloud) return ledger;
+  const judgedAt = cloud.judgedAt + cloud.skewMs;
   const ours = activeEpisodes(watch);
   const isOrphan = ({ code }: Episode) => ruleFor(code) && !ours.some((own) => own.code === code);
-  if (!cloud.active.some(isOrphan)) return ledger;
-  const orphans = rowsOf(ledger).filter((row) => isActive(row) && isOrphan(row));
-  return { ...ledger, watch: orphans.reduce(withEpisode, watch) };
+  const outOfTouch = sample.at - judgedAt > FRESH_INTERVALS * CLOUD_INTERVAL_MS;
+  if (!outOfTouch || !cloud.active.some(isOrphan)) return ledger;
+
+  return rowsOf(ledger)
+    .filter((row) => isActive(row) && isOrphan(row))
+    .reduce(
+      (rest, row) =>
+        isFine(row.code, sample, rest)
+          ? withPast(rest, [{ ...row, clearedAt: judgedAt, endUnseen: true }])
+          : { ...rest, watch: withEpisode(rest.watch, row) },
+      ledger,
+    );
 }
 
 export function withSample(before: Ledger, sample: Sample): Ledger {
   let ledger = before;
   // A clock that was set back counts too, or a delay under way would last until it caught up.
-  if (Math.abs(sample.at - ledger.heardAt) > UNWATCHED_MS) {
-    ledger = endUnseen(ledger, (code) => ruleFor(code)?.judge(sample, before.levels) === 'fine');
+  if (Math.abs(sample.at - ledger.heardAt) > UNWATCHED_MS && ledger.watch.length > 0) {
+    ledger = endUnseen(ledger, (code) => isFine(code, sample, before));
     ledger = { ...ledger, watch: activeEpisodes(ledger.watch).reduce(withEpisode, []) };
   }
-  ledger = takeOverFromCloud(ledger, sample.at);
+  ledger = takeOverFromCloud(ledger, sample);
 
   const { watch, episodes } = runRules(ledger.watch, [sample], ledger.levels);
   const cleared = episodes.filter((episode) => !isActive(episode));

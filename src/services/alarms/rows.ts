@@ -22,8 +22,8 @@ const newestFirst = (a: Episode, b: Episode) => b.raisedAt - a.raisedAt || b.cod
 
 /** Whoever saw the device last knows how the episode stands. */
 function betterInformed(a: Sighting, b: Sighting): Sighting {
-  const [earlier, later] = a.until > b.until ? [b, a] : [a, b];
-  return later.row.endUnseen && isActive(earlier.row) ? earlier : later;
+  if (a.until === b.until) return isActive(a.row) ? b : a;
+  return a.until > b.until ? a : b;
 }
 
 /** Joins the sightings of each episode into one row. Newest first. */

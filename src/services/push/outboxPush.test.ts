@@ -41,7 +41,9 @@ test('a notification that fails to show is tried again, and those before it are 
   const { phone, live, heard } = await server.addRig();
   await live(MINUTE, { faults: [101, 214] });
   const { show } = phone.tray;
-  vi.spyOn(phone.tray, 'show').mockImplementationOnce(show).mockRejectedValueOnce(new Error('busy'));
+  vi.spyOn(phone.tray, 'show')
+    .mockImplementationOnce(show)
+    .mockRejectedValueOnce(new Error('busy'));
   await expect(phone.push.collect()).rejects.toThrow('busy');
   expect(await heard()).toEqual(['Camper: Battery voltage low', 'Camper: Too cold to charge']);
 });

@@ -1,0 +1,109 @@
+import { CODES } from '@sunberth/core/alarms/rules';
+import { toAlarm } from '@sunberth/core/alarms/texts';
+import { ALARM_PAGE } from '@sunberth/core/api/alarms';
+import { DAY, HOUR, MINUTE, SECOND } from '@sunberth/core/clock';
+import { expect, test } from 'vitest';
+import { samplesAfter } from '../../../dev/alarms/samples';
+import { withFirstPageOnly, withPage, withStatus } from './cloudLedger';
+import { EMPTY_LEDGER, rowsOf, withSample, withUnitLog } from './ledger';
+
+const T = Date.UTC(2027, 5, 8);
+const LOW = CODES.batteryLow;
+
+const hear = (ledger, start, ...stretches) =>
+  samplesAfter(start, ...stretches).reduce(withSample, ledger);
+
+const alarms = (episodes) => episodes.map((episode) => toAlarm('7', episode));
+
+function fromCloud(ledger, judgedAt, episodes, { skewMs = 0, values = {} } = {}) {
+  const status = {
+    deviceId: '7',
+    active: alarms(episodes.filter(({ clearedAt }) => !clearedAt)),
+    judgedAt: new Date(judgedAt).toISOString(),
+    chosen: null,
+  };
+  const latest = { at: judgedAt + skewMs, values };
+  return withPage(withStatus(ledger, status, skewMs, latest), '7', alarms(episodes), false);
+}
+
+const ends = (ledger) => rowsOf(ledger).map(({ clearedAt }) => clearedAt ?? 'active');
+
+test('an episode seen over Bluetooth, in the unit’s log and by the cloud is one row', () => {
+  let ledger = hear(EMPTY_LEDGER, T + HOUR, [HOUR, { faults: [214] }], [HOUR, {}]);
+  for (const jitter of [0, 700]) {
+    const entry = { code: 214, raisedAt: T + jitter, clearedAt: T + 2 * HOUR + jitter };
+    ledger = withUnitLog(ledger, [entry]);
+  }
+  const reported = { code: 214, raisedAt: T + 20 * SECOND, clearedAt: T + 2 * HOUR + 40 * SECOND };
+  expect(rowsOf(fromCloud(ledger, T + 3 * HOUR, [reported]))).toEqual([
+    { code: 214, raisedAt: T, clearedAt: reported.clearedAt },
+  ]);
+});
+
+test('a phone whose clock is a day ahead still shows one row', () => {
+  const ledger = hear(EMPTY_LEDGER, T + DAY, [HOUR, { faults: [214] }], [HOUR, {}]);
+  const reported = { code: 214, raisedAt: T, clearedAt: T + HOUR };
+  expect(rowsOf(fromCloud(ledger, T + 2 * HOUR, [reported], { skewMs: DAY }))).toHaveLength(1);
+});
+
+test('an alarm that the phone left active ends when the cloud saw it end', () => {
+  const left = hear(EMPTY_LEDGER, T, [HOUR, { socPct: 15 }]);
+  const episodes = [
+    { code: LOW, raisedAt: T + DAY },
+    { code: LOW, raisedAt: T, clearedAt: T + 5 * HOUR },
+  ];
+  expect(ends(fromCloud(left, T + 2 * DAY, episodes))).toEqual(['active', T + 5 * HOUR]);
+});
+
+test('the cloud ends an alarm that it never held only on a reading that rules it out', () => {
+  const left = hear(EMPTY_LEDGER, T, [HOUR, { socPct: 15 }]);
+  expect(ends(fromCloud(left, T + DAY, []))).toEqual(['active']);
+  expect(ends(fromCloud(left, T - DAY, [], { values: { socPct: 90 } }))).toEqual(['active']);
+  expect(ends(fromCloud(left, T + DAY, [], { values: { socPct: 90 } }))).toEqual([T + HOUR]);
+});
+
+test('with the router dead, Bluetooth clears the cloud’s alarm but not its "no data"', () => {
+  const stale = fromCloud(EMPTY_LEDGER, T + HOUR, [
+    { code: CODES.noData, raisedAt: T + HOUR },
+    { code: LOW, raisedAt: T },
+  ]);
+  const stillLowish = hear(stale, T + DAY, [HOUR, { socPct: 22 }]);
+  expect(ends(stillLowish)).toEqual(['active', 'active']);
+  const charged = hear(stillLowish, T + DAY + HOUR, [HOUR, { socPct: 60 }]);
+  expect(ends(charged)).toEqual(['active', T + DAY + HOUR + 30 * SECOND]);
+});
+
+test('an alarm that ended while nobody watched claims no duration beyond what was seen', () => {
+  const left = hear(EMPTY_LEDGER, T, [HOUR, { socPct: 15 }]);
+  expect(rowsOf(hear(left, T + 6 * DAY, [SECOND, { socPct: 95 }]))).toMatchObject([
+    { code: LOW, clearedAt: T + HOUR, endUnseen: true },
+  ]);
+  expect(ends(hear(left, T + 6 * DAY, [HOUR, { socPct: 14 }]))).toEqual(['active']);
+});
+
+test('the same holds for one that only the cloud saw begin', () => {
+  const stale = fromCloud(EMPTY_LEDGER, T + HOUR, [{ code: LOW, raisedAt: T }]);
+  expect(rowsOf(hear(stale, T + 6 * DAY, [HOUR, { socPct: 95 }]))).toMatchObject([
+    { code: LOW, clearedAt: T + HOUR, endUnseen: true },
+  ]);
+});
+
+test('what is stored stays bounded under a fault that comes and goes', () => {
+  const flapping = Array.from({ length: 1000 }, (_, i) => [
+    2 * MINUTE,
+    { faults: i % 2 ? [] : [303] },
+  ]);
+  expect(hear(EMPTY_LEDGER, T, ...flapping).past).toHaveLength(200);
+});
+
+test('older pages are kept only while they join the newest without a hole', () => {
+  const all = alarms(
+    Array.from({ length: 500 }, (_, i) => ({ code: 10, raisedAt: T - i * HOUR, clearedAt: T })),
+  );
+  const page = (from) => all.slice(from, from + ALARM_PAGE);
+  const scrolled = withPage(withPage(EMPTY_LEDGER, '7', page(200), false), '7', page(300), true);
+
+  expect(withPage(scrolled, '7', page(195), false).cloud.listed).toHaveLength(205);
+  expect(withPage(scrolled, '7', page(0), false).cloud.listed).toHaveLength(ALARM_PAGE);
+  expect(withFirstPageOnly(scrolled).cloud.listed).toHaveLength(ALARM_PAGE);
+});
