@@ -11,8 +11,26 @@ import {
   type Range,
 } from './periods';
 
-/** The buckets that start from `from` up to `to`, oldest first. */
-type LoadBuckets = (from: number, to: number) => Promise<Bucket[]> | Bucket[];
+/** All that an answer needs of a time zone. Named zones are slow, so it is worth keeping. */
+export interface Calendar {
+  range: Range;
+  /** The boundaries of the days. */
+  days: number[];
+  /** The boundaries of the chart's steps. */
+  steps: number[];
+  dates: string[];
+}
+
+/** `date` is any day of the range, in the zone that was asked for. */
+export function calendarOf(range: Range, date: Date): Calendar {
+  const days = dayBoundaries(range, date);
+  const ends = days.slice(1);
+  const asked = ends.findIndex((end) => date.getTime() < end);
+  const dates = ends.map((_, day) =>
+    formatISO(addDays(date, day - asked), { representation: 'date' }),
+  );
+  return { range, days, steps: stepBoundaries(range, days), dates };
+}
 
 const iso = (at: number) => new Date(at).toISOString();
 
@@ -22,22 +40,17 @@ function toKWh(wh: Energy): Energy {
   return kWh;
 }
 
-/** The answer to `getHistory`. `date` is a day of the range, in the zone that was asked for. */
-export async function answerHistory(
-  request: { deviceId: string; metric: Metric; range: Range; date: Date },
-  load: LoadBuckets,
-): Promise<History> {
-  const { deviceId, metric, range, date } = request;
-  const boundaries = dayBoundaries(range, date);
-  const [from, to] = [Math.min(...boundaries), Math.max(...boundaries)];
-  const buckets = await load(from, to);
-  const days = groupBuckets(buckets, boundaries);
-  const bucket = RANGE_STEP[range];
-  const steps = bucket === 'day' ? days : groupBuckets(buckets, stepBoundaries(range, boundaries));
-  const asked = days.findIndex(({ end }) => date.getTime() < end);
+/** The answer to `getHistory`, from the calendar's buckets in order. */
+export function answerHistory(
+  { deviceId, metric, calendar }: { deviceId: string; metric: Metric; calendar: Calendar },
+  buckets: readonly Bucket[],
+): History {
+  const days = groupBuckets(buckets, calendar.days);
+  const bucket = RANGE_STEP[calendar.range];
+  const steps = bucket === 'day' ? days : groupBuckets(buckets, calendar.steps);
   return {
-    from: iso(from),
-    to: iso(to),
+    from: iso(Math.min(...calendar.days)),
+    to: iso(Math.max(...calendar.days)),
     points: steps.flatMap(({ start, metrics }) => {
       const stat = metrics[metric];
       if (!stat) return [];
@@ -45,15 +58,9 @@ export async function answerHistory(
       return { deviceId, metric, bucketStart: iso(start), bucket, value, min, max, recordedS };
     }),
     days: days.map((day, index) => ({
-      date: formatISO(addDays(date, index - asked), { representation: 'date' }),
+      date: calendar.dates[index] ?? '',
       kWh: toKWh(day.wh),
       recordedPct: recordedPct(day.seconds, day),
     })),
   };
-}
-
-/** The answer to `getHistoryDays`. */
-export async function answerHistoryDays(date: Date, load: LoadBuckets) {
-  const boundaries = dayBoundaries('month', date);
-  return groupBuckets(await load(Math.min(...boundaries), Math.max(...boundaries)), boundaries);
 }
