@@ -9,6 +9,8 @@ export const connectionOptions = (databaseUrl: string): pg.ClientConfig => ({
   connectionString: databaseUrl,
   application_name: 'sunberth',
   connectionTimeoutMillis: 5 * SECOND,
+  // A process that drops off the network would otherwise keep its locks for hours.
+  idle_in_transaction_session_timeout: 30 * SECOND,
   keepAlive: true,
   keepAliveInitialDelayMillis: 10 * SECOND,
 });
