@@ -22,7 +22,7 @@ export interface ScanState {
 
 export interface LinkState {
   phase: 'connecting' | 'connected' | 'waiting';
-  /** Why the last attempt failed. */
+  /** Why the last attempt failed. It stays while the next one is connecting. */
   problem?: BluetoothProblem;
 }
 
@@ -47,7 +47,7 @@ export interface BluetoothEvents {
 
 export interface BluetoothService {
   store: StoreApi<{ scan: ScanState; links: Record<string, LinkState> }>;
-  events: Pick<Emitter<BluetoothEvents>, 'on'>;
+  events: Emitter<BluetoothEvents>;
   /** Asks for permission, then scans. A failed scan starts again once its cause is gone. */
   startScan(): void;
   stopScan(): void;
