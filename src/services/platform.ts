@@ -22,7 +22,7 @@ export interface Network {
 }
 
 export interface Lifecycle {
-  /** False in the background, and in a background task. */
+  /** False in the background and in a background task, but not under a dialog that we opened. */
   isForeground(): boolean;
   onForeground(listener: (foreground: boolean) => void): Cancel;
 }
