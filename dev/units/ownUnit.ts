@@ -133,6 +133,7 @@ export function createOwnUnit(options: OwnUnitOptions): OwnUnit {
     state,
     events,
     bulk,
+    bootloader,
     restart,
     isRestarting: () => restarting,
     answer: (frame) => answerFrame(bank, frame),
