@@ -1,0 +1,4 @@
+import { registerRootComponent } from 'expo';
+import { Panel } from './Panel';
+
+registerRootComponent(Panel);

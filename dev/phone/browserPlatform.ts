@@ -1,0 +1,86 @@
+import type { PushMessage } from '@sunberth/core/api/notifications';
+import { systemClock } from '@sunberth/core/clock';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { version } from '../../package.json';
+import type { Platform, ScreenLock } from '../../src/services/platform';
+import { createOutboxPush } from '../../src/services/push/outboxPush';
+import { createBrowserTray } from '../push/browserTray';
+import { createFakePush } from '../push/fakePush';
+import { API_PATH } from '../world/messages';
+import { onChange } from '../world/phoneConditions';
+import { browserDownloads } from './browserDownloads';
+import { browserFiles } from './browserFiles';
+import { browserVault } from './browserVault';
+import { createSocketRadio } from './socketRadio';
+import type { WorldConnection } from './worldConnection';
+
+function createScreenLock(world: WorldConnection): ScreenLock {
+  const tags = new Set<string>();
+  const report = () => world.send({ type: 'keptAwake', awake: tags.size > 0 });
+  return {
+    keepAwake(tag) {
+      tags.add(tag);
+      report();
+      return () => {
+        tags.delete(tag);
+        report();
+      };
+    },
+  };
+}
+
+export function createBrowserPlatform(world: WorldConnection): Platform {
+  const { phone } = world;
+  const platform: Omit<Platform, 'createPush'> = {
+    clock: systemClock,
+    build: { serverUrl: location.origin + API_PATH, version },
+    radio: createSocketRadio(world),
+    storage: {
+      get: (key) => AsyncStorage.getItem(key),
+      set: (key, value) => AsyncStorage.setItem(key, value),
+      remove: (key) => AsyncStorage.removeItem(key),
+      keys: () => AsyncStorage.getAllKeys(),
+    },
+    vault: browserVault,
+    network: {
+      onConnected(listener) {
+        listener(phone.getState().online);
+        return onChange(phone, ({ online }) => online, listener);
+      },
+    },
+    lifecycle: {
+      isForeground: () => phone.getState().foreground,
+      onForeground: (listener) => onChange(phone, ({ foreground }) => foreground, listener),
+    },
+    systemSettings: {
+      open: (page) => Promise.resolve(world.send({ type: 'openedSettings', page })),
+    },
+    locale: { tags: () => [...navigator.languages], temperatureUnit: () => 'celsius' },
+    window: {
+      applyAppearance(appearance, background) {
+        const colorScheme = appearance === 'system' ? 'light dark' : appearance;
+        Object.assign(document.documentElement.style, { colorScheme, background });
+      },
+    },
+    splash: { hide: () => void performance.mark('splash hidden') },
+    files: browserFiles,
+    downloads: browserDownloads,
+    crypto: {
+      sha256: async (bytes) => new Uint8Array(await crypto.subtle.digest('SHA-256', bytes.slice())),
+      randomUuid: () => crypto.randomUUID(),
+    },
+    screenLock: createScreenLock(world),
+  };
+
+  const tray = createBrowserTray();
+  const subscribe = (listener: (message: PushMessage) => void) =>
+    world.onMessage((sent) => sent.type === 'push' && listener(sent.message));
+  const background = { setWanted: () => Promise.resolve() };
+  return {
+    ...platform,
+    createPush: (context) =>
+      world.fakePush
+        ? createFakePush({ ...context, tray, subscribe })
+        : createOutboxPush({ ...context, ...platform, tray, background }),
+  };
+}
