@@ -1,6 +1,7 @@
 import { mountAccounts } from './accounts/mount';
 import type { Sessions } from './accounts/sessions';
 import { mountAlarms } from './alarms/mount';
+import { createAlarmWatcher } from './alarms/watcher';
 import { mountCommands } from './commands/mount';
 import type { ServerContext } from './context';
 import { mountDevices } from './devices/mount';
@@ -8,11 +9,13 @@ import { mountFirmware } from './firmware/mount';
 import { mountHistory } from './history/mount';
 import { mountNotifications } from './notifications/mount';
 import { mountReports } from './reports/mount';
+import { createReportStore } from './reports/storeReports';
 
 /** Express tries routes in order, so the units' come first. */
 export function mountFeatures(context: ServerContext, sessions: Sessions): void {
-  mountReports(context);
-  mountCommands(context);
+  const storeReport = createReportStore(context, createAlarmWatcher(context));
+  mountReports(context, storeReport);
+  mountCommands(context, storeReport);
   mountAccounts(context, sessions);
   mountDevices(context);
   mountHistory(context);

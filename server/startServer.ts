@@ -60,7 +60,7 @@ export async function startServer(
     clock,
     middleware: [helmet(), logRequests(log)],
     findUser: sessions.findUser,
-    findUnit: createUnitFinder({ db, clock, signals }),
+    findUnit: createUnitFinder(db),
     findDevice: (user, id) => findOwnedDevice(db, user.accountId, id),
   });
   const { defineJob, work } = createJobQueue(databaseUrl, log);

@@ -57,7 +57,7 @@ export const postReadBack = defineRoute({
   summary: 'Answer a command with one sample, measured after it ran',
   access: 'unit',
   params: z.object({ commandId: z.uuid() }),
-  body: reportSchema.extend({
+  body: reportSchema.omit({ description: true }).extend({
     samples: z.tuple([reportSchema.shape.samples.element.required({ switches: true })]),
   }),
   response: receiptSchema,

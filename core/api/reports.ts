@@ -56,5 +56,6 @@ export const postReport = defineRoute({
   summary: 'Store a live sample or a backlog. The answer comes once they are committed.',
   access: 'unit',
   body: reportSchema,
+  maxBodyBytes: 4 * 1024 * 1024,
   response: receiptSchema,
 });

@@ -10,6 +10,7 @@ import type { IRouter, Request, RequestHandler, Response } from 'express';
 import type { User } from '../accounts/sessions';
 import type { OwnedDevice } from '../devices/ownership';
 import type { CallingUnit } from '../devices/unitAuthentication';
+import { createAdmission } from './admission';
 import { answer } from './answer';
 import { checkInput, createBodyReader } from './input';
 
@@ -58,14 +59,21 @@ async function authenticate<T>(request: Request, find: (token: string) => Found<
 
 export function createServe(dependencies: Dependencies): Serve {
   const { app, clock, middleware, findUser, findUnit, findDevice } = dependencies;
+  const admit = createAdmission(clock);
 
   return <R extends Route>(route: R, handle: (call: Call<R>) => unknown) => {
-    const readBody = createBodyReader(route.maxBodyBytes ?? MAX_BODY_BYTES);
+    const maxBodyBytes = route.body ? (route.maxBodyBytes ?? MAX_BODY_BYTES) : 0;
+    const readBody = createBodyReader(maxBodyBytes);
     const aboutDevice = route.path.startsWith(DEVICE_PATH);
 
     const run: RequestHandler = async (request, response) => {
       const call: Record<string, unknown> = { request, response };
-      if (route.access === 'unit') call.unit = await authenticate(request, findUnit);
+      let leave: (() => void) | undefined;
+      if (route.access === 'unit') {
+        const unit = (call.unit = await authenticate(request, findUnit));
+        const declaredBytes = Number(request.headers['content-length'] ?? Infinity);
+        leave = admit(unit.serial, Math.min(declaredBytes, maxBodyBytes));
+      }
       if (route.access === 'user') {
         const user = (call.user = await authenticate(request, findUser));
         if (aboutDevice) {
@@ -73,13 +81,19 @@ export function createServe(dependencies: Dependencies): Serve {
           if (!call.device) throw new ApiError('unknown_device');
         }
       }
-      if (route.params) call.params = checkInput('path', route.params, request.params);
-      if (route.query) call.query = checkInput('query', route.query, request.query);
-      if (route.body) call.body = checkInput('body', route.body, await readBody(request, response));
 
-      const result = await handle(call as Call<R>);
-      if (route.response) answer(response, clock, 200, result);
-      else if (!route.produces) answer(response, clock, 204);
+      try {
+        const { params, query, body } = route;
+        if (params) call.params = checkInput('path', params, request.params);
+        if (query) call.query = checkInput('query', query, request.query);
+        if (body) call.body = checkInput('body', body, await readBody(request, response));
+
+        const result = await handle(call as Call<R>);
+        if (route.response) answer(response, clock, 200, result);
+        else if (!route.produces) answer(response, clock, 204);
+      } finally {
+        leave?.();
+      }
     };
 
     app.route(route.path)[route.method](...(route.access === 'unit' ? [] : middleware), run);

@@ -42,6 +42,7 @@ function writeValue(bytes: Buffer, offset: number, id: number, value: number): n
 function writeSample(bytes: Buffer, offset: number, sample: StoredSample): number {
   const { switches, faults } = sample;
   const values: Record<string, number | undefined> = sample.values;
+  bytes[offset++] = FORMAT;
   offset = writeVarint(bytes, offset, sample.at);
   offset = writeVarint(bytes, offset, sample.intervalMs);
 
@@ -67,15 +68,17 @@ function writeSample(bytes: Buffer, offset: number, sample: StoredSample): numbe
 
 let scratch = Buffer.alloc(0);
 
-/** Takes plausible values only. Each decodes to exactly the number that it was. */
+/**
+ * Takes plausible values only. Each decodes to exactly the number that it was, and encoded samples
+ * can be joined end to end.
+ */
 export function encodeSamples(samples: readonly StoredSample[]): Buffer {
-  let numbers = 1;
+  let numbers = 0;
   for (const { faults } of samples) numbers += MOST_FIXED_NUMBERS + (faults?.length ?? 0);
   const room = numbers * MOST_BYTES_PER_NUMBER;
   if (scratch.length < room) scratch = Buffer.alloc(room);
 
-  scratch[0] = FORMAT;
-  let offset = 1;
+  let offset = 0;
   for (const sample of samples) offset = writeSample(scratch, offset, sample);
   const bytes = Buffer.allocUnsafe(offset);
   scratch.copy(bytes, 0, 0, offset);
@@ -83,8 +86,7 @@ export function encodeSamples(samples: readonly StoredSample[]): Buffer {
 }
 
 export function decodeSamples(bytes: Buffer): StoredSample[] {
-  if (bytes[0] !== FORMAT) throw new Error(`Stored samples have the unknown format ${bytes[0]}.`);
-  let offset = 1;
+  let offset = 0;
 
   function readByte(): number {
     const byte = bytes[offset++];
@@ -121,6 +123,8 @@ export function decodeSamples(bytes: Buffer): StoredSample[] {
 
   const samples: StoredSample[] = [];
   while (offset < bytes.length) {
+    const format = readByte();
+    if (format !== FORMAT) throw new Error(`A stored sample has the unknown format ${format}.`);
     const at = readVarint();
     const intervalMs = readVarint();
     const values = readValues();

@@ -1,10 +1,9 @@
-import type { DeviceType, Sample } from '@sunberth/core/device';
-import type { PoolClient } from 'pg';
+import type { Sample } from '@sunberth/core/device';
+import type { Queryable } from '../database/pool';
 
 /** One device's share of a group commit. Both lists are oldest first, and either can be empty. */
 export interface DeviceNews {
-  deviceId: string;
-  type: DeviceType;
+  deviceId: number;
   intervalS: number;
   /** Newer than everything stored before, so each is seen exactly once. */
   samples: Sample[];
@@ -16,4 +15,4 @@ export interface DeviceNews {
  * Runs in the transaction that stores the samples, with each device locked. What it writes is
  * committed with them, and no other process works on those devices meanwhile.
  */
-export type SampleWatcher = (client: PoolClient, news: DeviceNews[]) => Promise<void>;
+export type SampleWatcher = (db: Queryable, news: DeviceNews[]) => Promise<void>;
