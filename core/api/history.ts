@@ -68,7 +68,8 @@ export const getHistoryStamps = defineRoute({
   }),
 });
 
-export const MAX_BUCKET_DAYS = 7;
+/** A week in which the clocks go back is longer than seven. */
+export const MAX_BUCKET_DAYS = 8;
 
 export const getHistoryBuckets = defineRoute({
   method: 'get',

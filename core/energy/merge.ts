@@ -1,7 +1,17 @@
 import { SECOND } from '../clock';
-import { BUCKET_MS, bucketStart, FLOWS, type Bucket, type Energy } from './bucket';
+import { BUCKET_MS, bucketStart, FLOWS, type Bucket, type Energy, type Totals } from './bucket';
 
 type ByStart = ReadonlyMap<number, Bucket>;
+
+export const byStart = (buckets: readonly Bucket[]) =>
+  new Map(buckets.map((bucket) => [bucket.start, bucket]));
+
+export const inOrder = (buckets: Iterable<Bucket>) =>
+  [...buckets].sort((a, b) => a.start - b.start);
+
+/** Whether one account of a stretch of time recorded at least as much of it as another. */
+export const covers = (one: Totals | undefined, other: Totals) =>
+  one !== undefined && Math.round(one.seconds) >= Math.round(other.seconds);
 
 interface Gap {
   from: number;
@@ -44,12 +54,12 @@ function uncounted(gap: Gap, own: ByStart, best: ByStart, counted: Gap[]): Energ
 export function mergeSources(sources: readonly (readonly Bucket[])[]): Bucket[] {
   const best = new Map<number, Bucket>();
   for (const bucket of sources.flat()) {
-    if (bucket.seconds > (best.get(bucket.start)?.seconds ?? -1)) best.set(bucket.start, bucket);
+    if (!covers(best.get(bucket.start), bucket)) best.set(bucket.start, bucket);
   }
 
   const gaps = new Map<number, Gap>();
   for (const source of sources) {
-    const own = new Map(source.map((bucket) => [bucket.start, bucket]));
+    const own = byStart(source);
     const counted = [...gaps.values()];
     for (const { start: end, gap } of source) {
       if (!gap || gaps.has(end)) continue;
@@ -58,10 +68,8 @@ export function mergeSources(sources: readonly (readonly Bucket[])[]): Bucket[] 
     }
   }
 
-  return [...best.values()]
-    .map(({ start, seconds, metrics, wh }): Bucket => {
-      const gap = gaps.get(start);
-      return { start, seconds, metrics, wh, ...(gap && { gap: { from: gap.from, wh: gap.wh } }) };
-    })
-    .sort((a, b) => a.start - b.start);
+  return inOrder(best.values()).map(({ start, seconds, metrics, wh }): Bucket => {
+    const gap = gaps.get(start);
+    return { start, seconds, metrics, wh, ...(gap && { gap: { from: gap.from, wh: gap.wh } }) };
+  });
 }

@@ -5,6 +5,7 @@ import { BUCKET_MS, FLOWS, METRICS, type Bucket, type Energy, type Metric } from
 const LAYOUT = 1;
 const STEPS_PER_WH = 100;
 const stepsPerUnit = (metric: Metric) => (metric === 'batteryV' ? 100 : 10);
+const wholeSeconds = (seconds: number) => Math.round(seconds) || Math.ceil(seconds);
 
 function maskOf<Key extends string>(keys: readonly Key[], present: Partial<Record<Key, unknown>>) {
   return keys.reduce(
@@ -30,7 +31,7 @@ export function packBuckets(buckets: readonly Bucket[]): string {
   const means: Partial<Record<Metric, number>> = {};
   let previousStart = 0;
   for (const { start, seconds: exactSeconds, metrics, wh, gap } of buckets) {
-    const seconds = Math.ceil(exactSeconds);
+    const seconds = wholeSeconds(exactSeconds);
     numbers.push((start - previousStart) / BUCKET_MS, seconds, maskOf(METRICS, metrics));
     previousStart = start;
     for (const metric of METRICS) {
@@ -39,7 +40,7 @@ export function packBuckets(buckets: readonly Bucket[]): string {
       const steps = (value: number) => Math.round(value * stepsPerUnit(metric));
       const mean = steps(stat.mean);
       numbers.push(mean - (means[metric] ?? 0), mean - steps(stat.min), steps(stat.max) - mean);
-      numbers.push(seconds - Math.ceil(stat.seconds));
+      numbers.push(seconds - wholeSeconds(stat.seconds));
       means[metric] = mean;
     }
     writeEnergy(wh);

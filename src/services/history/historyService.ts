@@ -1,5 +1,184 @@
+import { HOUR, MINUTE, SECOND, sleep } from '@sunberth/core/clock';
+import type { Bucket, Period } from '@sunberth/core/energy/bucket';
+import { covers, mergeSources } from '@sunberth/core/energy/merge';
+import { groupBuckets, stepBoundaries, type Range } from '@sunberth/core/energy/periods';
+import { createNanoEvents } from 'nanoevents';
 import type { BaseServices } from '../baseServices';
+import type { Device } from '../devices/device';
+import { createArchive } from './archive';
+import { createBucketLogSource } from './bucketLogSource';
+import { createCloudSource } from './cloudSource';
+import { createDailyLogSource, type OwnDays } from './dailyLogSource';
+import { createDownloads } from './downloads';
+import { openLiveRecording, type LiveRecording } from './liveRecording';
+import { accountFolder, createShelves, deviceFolder } from './shelves';
 
-export function createHistoryService(_services: BaseServices) {
-  return {};
+const SAVE_LIVE_EVERY_MS = 5 * MINUTE;
+const READ_LOG_EVERY_MS = HOUR;
+const FETCH_CLOUD_EVERY_MS = 15 * MINUTE;
+/** Lets the first screen settle before history takes its share of the phone. */
+const CLOUD_DELAY_MS = 3 * SECOND;
+
+/** One day, week or month of a device. */
+export interface HistoryView {
+  range: Range;
+  /** The quarter hours, hours or days of the chart. */
+  steps: Period[];
+  days: Period[];
+  /** Some of the days have totals that the steps no longer show. */
+  lacksDetail: boolean;
+  ownDays?: OwnDays;
+  /** A moment on the oldest day recorded, or Infinity. */
+  oldest: number;
+  /** When any source was last heard, or 0. */
+  updatedAt: number;
+}
+
+/** Tells whether a device's turn has come again, and if so counts it as taken. */
+function createPace(everyMs: number) {
+  const turns = new Map<string, number>();
+  return {
+    reset: (deviceId: string) => turns.delete(deviceId),
+    isDue(deviceId: string, now: number) {
+      const due = Math.abs(now - (turns.get(deviceId) ?? -Infinity)) >= everyMs;
+      if (due) turns.set(deviceId, now);
+      return due;
+    },
+  };
+}
+
+/** Each device's history, from every source and kept on the phone. It loads nothing until asked. */
+export function createHistoryService(services: BaseServices) {
+  const { platform, storage, devices, cloud, cloudDevices } = services;
+  const events = createNanoEvents<{ change: (deviceId: string) => void }>();
+  const announce = (deviceId: string) => events.emit('change', deviceId);
+
+  const archive = createArchive(createShelves(storage, devices));
+  const bucketLog = createBucketLogSource(services, archive);
+  const dailyLog = createDailyLogSource(services);
+  const cloudSource = createCloudSource(services, archive);
+  const fromDevice = createDownloads([bucketLog, dailyLog], announce);
+  const fromCloud = createDownloads([cloudSource], announce);
+  const savePace = createPace(SAVE_LIVE_EVERY_MS);
+  const logPace = createPace(READ_LOG_EVERY_MS);
+  const cloudPace = createPace(FETCH_CLOUD_EVERY_MS);
+  const recordings = new Map<string, Promise<LiveRecording>>();
+
+  function withHistory(deviceId: string) {
+    const device = devices.get(deviceId);
+    return device?.capabilities.includes('history') ? device : undefined;
+  }
+
+  function recordingOf(device: Device) {
+    const recording = recordings.get(device.id) ?? openLiveRecording(storage, archive, device);
+    recordings.set(device.id, recording);
+    return recording;
+  }
+
+  async function saveLive(deviceId: string) {
+    const recording = await recordings.get(deviceId);
+    // A device that is forgotten disconnects first, and must leave nothing behind.
+    if (recordings.has(deviceId) && (await recording?.save())) announce(deviceId);
+  }
+
+  async function syncCloud(deviceId: string) {
+    const device = withHistory(deviceId);
+    if (device?.cloud && cloud.store.getState().signedIn) await fromCloud.start(device);
+  }
+
+  async function syncBoundDevices() {
+    const now = platform.clock.now();
+    const due = devices
+      .list()
+      .filter(({ id, cloud }) => cloud && withHistory(id) && cloudPace.isDue(id, now));
+    if (due.length > 0) await sleep(platform.clock, CLOUD_DELAY_MS);
+    for (const { id } of due) await syncCloud(id);
+  }
+
+  async function erase(deviceId: string, folder: string) {
+    // Rows that a failure leaves behind are never read, and the next start sweeps them up.
+    await archive.removeFolder(folder).catch(() => undefined);
+    announce(deviceId);
+  }
+
+  async function bucketsOf(device: Device, from: number, to: number) {
+    return archive.buckets(device, from, to, (await recordingOf(device)).unshelved());
+  }
+
+  async function view(device: Device, range: Range, boundaries: number[], fetched?: Bucket[]) {
+    const stored = await bucketsOf(device, Math.min(...boundaries), Math.max(...boundaries));
+    const buckets = fetched ? mergeSources([stored, fetched]) : stored;
+    const detailed = groupBuckets(buckets, boundaries);
+    const days = await archive.withTotals(device, detailed);
+    const recording = await recordingOf(device);
+    const heard = await Promise.all(
+      [bucketLog, dailyLog, cloudSource].map((source) => source.syncedAt(device)),
+    );
+    return {
+      range,
+      days,
+      steps: range === 'month' ? days : groupBuckets(buckets, stepBoundaries(range, boundaries)),
+      lacksDetail: range !== 'month' && days.some((day, index) => !covers(detailed[index], day)),
+      ownDays: await dailyLog.ownDays(device),
+      oldest: Math.min(await archive.oldest(device), recording.unshelved()[0]?.start ?? Infinity),
+      updatedAt: Math.max(...[...heard, recording.lastAt()].map((at) => at ?? 0)),
+    } satisfies HistoryView;
+  }
+
+  devices.events.on('sample', (deviceId, sample) => {
+    const device = withHistory(deviceId);
+    if (!device) return;
+    void recordingOf(device).then((recording) => recording.add(sample));
+    if (savePace.isDue(deviceId, sample.at)) void saveLive(deviceId);
+    // The log waits for the first sample of a connection, so that it never delays that.
+    if (logPace.isDue(deviceId, sample.at)) void fromDevice.start(device);
+  });
+  devices.events.on('connected', (deviceId) => logPace.reset(deviceId));
+  devices.events.on('disconnected', (deviceId) => {
+    fromDevice.abort(deviceId);
+    void saveLive(deviceId);
+  });
+  devices.events.on('unbound', (deviceId) => {
+    fromCloud.abort(deviceId);
+    cloudPace.reset(deviceId);
+    void erase(deviceId, accountFolder(deviceId));
+  });
+  devices.events.on('removed', (deviceId) => {
+    recordings.delete(deviceId);
+    void erase(deviceId, deviceFolder(deviceId));
+  });
+  platform.lifecycle.onForeground((foreground) => {
+    if (!foreground) for (const deviceId of recordings.keys()) void saveLive(deviceId);
+  });
+  cloudDevices.store.subscribe(({ list }) => list === 'loaded' && void syncBoundDevices());
+
+  return {
+    /** How each device's download stands, by path. */
+    downloads: { device: fromDevice.store, cloud: fromCloud.store },
+    onChange: (listener: (deviceId: string) => void) => events.on('change', listener),
+
+    /** Fetches what is new from the device and the cloud, as far as they can be reached. */
+    async sync(deviceId: string) {
+      const device = withHistory(deviceId);
+      const nearby = device && devices.unit(deviceId) ? fromDevice.start(device) : undefined;
+      await Promise.all([nearby, syncCloud(deviceId)]);
+    },
+
+    /** The buckets that start from `from` up to `to`, oldest first, with every source merged. */
+    async buckets(deviceId: string, from: number, to: number): Promise<Bucket[]> {
+      const device = devices.get(deviceId);
+      return device ? bucketsOf(device, from, to) : [];
+    },
+
+    /** What the phone holds of the days between `boundaries`. */
+    view: (device: Device, range: Range, boundaries: number[]): Promise<HistoryView> =>
+      view(device, range, boundaries),
+
+    /** The same for a day or week that lacks detail, which the server lends for the while. */
+    async viewFromCloud(device: Device, range: Range, boundaries: number[]): Promise<HistoryView> {
+      const [from, to] = [Math.min(...boundaries), Math.max(...boundaries)];
+      const fetched = device.cloud && (await cloudSource.fetchBuckets(device.cloud.id, from, to));
+      return view(device, range, boundaries, fetched);
+    },
+  };
 }

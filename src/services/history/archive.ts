@@ -1,0 +1,152 @@
+import { DAY } from '@sunberth/core/clock';
+import type { Bucket, Period } from '@sunberth/core/energy/bucket';
+import { byStart, covers, inOrder, mergeSources } from '@sunberth/core/energy/merge';
+import { dayBoundaries, groupBuckets } from '@sunberth/core/energy/periods';
+import type { Device } from '../devices/device';
+import type { Row, RowKind, Shelves } from './shelves';
+
+/** For all devices together. Android gives the whole app 6 MB. */
+const BUDGET_BYTES: Record<RowKind, number> = { quarters: 2_700_000, totals: 1_000_000 };
+/** With this, a phone that is far from its budget need not read its rows to know. */
+const LARGEST_ROW_BYTES = 16_000;
+
+/** A daily total is filed under its date, so that it stays that day's in any other zone. */
+function dateOf({ start }: Period) {
+  const date = new Date(start);
+  return Date.UTC(date.getFullYear(), date.getMonth(), date.getDate());
+}
+
+const fuller = (stored: Bucket | undefined, given: Bucket) =>
+  stored && !covers(given, stored) ? stored : given;
+
+export type Archive = ReturnType<typeof createArchive>;
+
+/** The history on the phone: quarter hours while there is room for them, then daily totals. */
+export function createArchive(shelves: Shelves) {
+  let lastTurn: Promise<unknown> = Promise.resolve();
+  function inTurn(work: () => Promise<void>) {
+    const turn = lastTurn.then(work);
+    lastTurn = turn.catch(() => undefined);
+    return turn;
+  }
+
+  async function buckets(device: Device, from: number, to: number, unshelved: Bucket[] = []) {
+    const [log, cloud, shelved] = await Promise.all([
+      shelves.read(device, 'log', from, to),
+      shelves.read(device, 'cloud', from, to),
+      shelves.read(device, 'live', from, to),
+    ]);
+    const live = byStart(shelved);
+    for (const bucket of unshelved.filter(({ start }) => start >= from && start < to)) {
+      live.set(bucket.start, fuller(live.get(bucket.start), bucket));
+    }
+    return mergeSources([log, cloud, inOrder(live.values())]);
+  }
+
+  function shelveTotals(device: Device, days: Period[]) {
+    const totals = days
+      .filter((day) => day.seconds > 0)
+      .map((day) => ({ ...day, start: dateOf(day) }));
+    return shelves.revise(device, device.cloud ? 'cloudTotals' : 'totals', totals, fuller);
+  }
+
+  /** A bound device's days are summed with and without the cloud, so that one outlasts sign-out. */
+  async function condense({ device, start }: Row) {
+    const days = [start, start + DAY - 1].flatMap((at) => dayBoundaries('day', new Date(at)));
+    const [from, to] = [Math.min(...days), Math.max(...days)];
+    for (const view of device.cloud ? [device, { ...device, cloud: undefined }] : [device]) {
+      await shelveTotals(view, groupBuckets(await buckets(view, from, to), [...new Set(days)]));
+    }
+  }
+
+  async function keepBudget(kind: RowKind) {
+    const rows = (await shelves.rows()).filter((row) => row.kind === kind);
+    if (rows.length * LARGEST_ROW_BYTES <= BUDGET_BYTES[kind]) return;
+    let bytes = 0;
+    for (const row of rows) bytes += await shelves.bytesOf(row);
+    for (const start of new Set(rows.map((row) => row.start).sort((a, b) => a - b))) {
+      if (bytes <= BUDGET_BYTES[kind]) return;
+      const oldest = rows.filter((row) => row.start === start);
+      if (kind === 'quarters') for (const row of oldest) await condense(row);
+      for (const row of oldest) {
+        bytes -= await shelves.bytesOf(row);
+        await shelves.remove(row.key);
+      }
+    }
+  }
+
+  let swept = false;
+  const write = (work: () => Promise<void>) =>
+    inTurn(async () => {
+      if (!swept) await shelves.sweep();
+      swept = true;
+      await work();
+      await keepBudget('quarters');
+      await keepBudget('totals');
+    });
+
+  return {
+    buckets,
+
+    /** Puts the stored totals in the place of days whose quarter hours have gone. */
+    async withTotals(device: Device, days: Period[]): Promise<Period[]> {
+      const dates = days.map(dateOf);
+      const range = [Math.min(...dates), Math.max(...dates) + DAY] as const;
+      const totals = byStart(
+        mergeSources([
+          await shelves.read(device, 'cloudTotals', ...range),
+          await shelves.read(device, 'totals', ...range),
+        ]),
+      );
+      return days.map((day) => {
+        const stored = totals.get(dateOf(day));
+        return stored && !covers(day, stored) ? { ...day, ...stored, start: day.start } : day;
+      });
+    },
+
+    /** The device's own log makes other accounts of the same quarter hours needless. */
+    add: (device: Device, source: 'log' | 'cloud' | 'live', given: Bucket[]) =>
+      write(async () => {
+        if (source === 'log') {
+          await shelves.revise(device, 'log', given, fuller);
+          for (const other of ['cloud', 'live'] as const) {
+            await shelves.revise(device, other, given, (stored, logged) =>
+              stored && covers(logged, stored) ? undefined : stored,
+            );
+          }
+          return;
+        }
+        const starts = given.map(({ start }) => start);
+        const log = byStart(
+          await shelves.read(device, 'log', Math.min(...starts), Math.max(...starts) + 1),
+        );
+        const needed = given.filter((bucket) => !covers(log.get(bucket.start), bucket));
+        await shelves.revise(
+          device,
+          source,
+          needed,
+          source === 'live' ? fuller : (_, news) => news,
+        );
+      }),
+
+    addCloudTotals: (device: Device, days: Period[]) => write(() => shelveTotals(device, days)),
+
+    /** A moment on the oldest day that anything is stored of. */
+    async oldest(device: Device): Promise<number> {
+      const rows = (await shelves.rows()).filter((row) => row.device.id === device.id);
+      const firstOf = async (kind: RowKind) => {
+        const ofKind = rows.filter((row) => row.kind === kind);
+        const start = Math.min(...ofKind.map((row) => row.start));
+        const first = await Promise.all(
+          ofKind.filter((row) => row.start === start).map(shelves.load),
+        );
+        return Math.min(...first.flat().map((bucket) => bucket.start));
+      };
+      const date = new Date(await firstOf('totals'));
+      const total = new Date(date.getUTCFullYear(), date.getUTCMonth(), date.getUTCDate());
+      return Math.min(await firstOf('quarters'), total.getTime() || Infinity);
+    },
+
+    removeFolder: (folder: string) => inTurn(() => shelves.removeFolder(folder)),
+  };
+}
