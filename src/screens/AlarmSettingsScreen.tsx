@@ -1,5 +1,4 @@
-import { Page } from '../components/ui/Page';
+import { AlarmSettings } from '../components/AlarmSettings/AlarmSettings';
+import { withDevice } from '../navigation/withDevice';
 
-export function AlarmSettingsScreen() {
-  return <Page />;
-}
+export const AlarmSettingsScreen = withDevice(AlarmSettings);

@@ -1,5 +1,4 @@
-import { Page } from '../components/ui/Page';
+import { AlarmList } from '../components/Alarms/AlarmList';
+import { withDevice } from '../navigation/withDevice';
 
-export function AlarmsScreen() {
-  return <Page />;
-}
+export const AlarmsScreen = withDevice(AlarmList);

@@ -1,9 +1,10 @@
 import { episodeId, isActive } from '@sunberth/core/alarms/episode';
+import { DEFAULT_LEVELS } from '@sunberth/core/alarms/levels';
 import { ruleFor } from '@sunberth/core/alarms/rules';
 import { ALARM_PAGE, toEpisode, type Alarm, type AlarmStatus } from '@sunberth/core/api/alarms';
 import { MINUTE } from '@sunberth/core/clock';
 import type { Sample } from '@sunberth/core/device';
-import { shallow } from 'zustand/vanilla/shallow';
+import { dequal } from 'dequal/lite';
 import { endUnseen, type CloudAlarms, type Ledger } from './ledger';
 
 const cloudOf = ({ cloud }: Ledger, id: string): CloudAlarms =>
@@ -21,14 +22,16 @@ export function withStatus(
   const known = cloudOf(before, status.deviceId);
   const active = status.active.map(toEpisode);
   const levels = (before.unsentSince === undefined && status.chosen?.levels) || before.levels;
+  const fromEarlierBinding = !status.chosen && !dequal(levels, DEFAULT_LEVELS);
   const ledger: Ledger = {
     ...before,
-    levels: shallow(levels, before.levels) ? before.levels : levels,
+    levels,
+    unsentSince: before.unsentSince ?? (fromEarlierBinding ? 0 : undefined),
     cloud: {
       ...known,
       skewMs,
       judgedAt: status.judgedAt === null ? 0 : Date.parse(status.judgedAt),
-      active: shallow(active.map(episodeId), known.active.map(episodeId)) ? known.active : active,
+      active,
     },
   };
 
