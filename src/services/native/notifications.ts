@@ -3,6 +3,7 @@ import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { z } from 'zod';
 import type { NotificationTray, PushPermission } from '../push/pushService';
+import { duringSystemDialog } from './lifecycle';
 
 /** Android fixes a channel's importance when it is made, so each severity has its own. */
 const IMPORTANCE: Record<Severity, Notifications.AndroidImportance> = {
@@ -33,7 +34,8 @@ export function createNotificationTray(): NotificationTray {
 
   return {
     permission: () => Notifications.getPermissionsAsync().then(toPermission),
-    requestPermission: () => Notifications.requestPermissionsAsync().then(toPermission),
+    requestPermission: () =>
+      duringSystemDialog(() => Notifications.requestPermissionsAsync()).then(toPermission),
 
     async nameChannels(nameOf) {
       if (Platform.OS !== 'android') return;
