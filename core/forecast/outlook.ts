@@ -1,0 +1,60 @@
+import { DAY, HOUR } from '../clock';
+import type { NightAhead } from './nightAhead';
+
+export const DEFAULT_RESERVE_PCT = 20;
+
+/** The bank as it is now. */
+export interface Bank {
+  stale: boolean;
+  socPct?: number;
+  batteryV?: number;
+  /** Net, positive when charging. */
+  batteryW?: number;
+  capacityAh?: number;
+  reservePct: number;
+}
+
+export type Verdict = 'likely' | 'tight' | 'unlikely';
+export type Outlook = ReturnType<typeof judgeNight>;
+export type Forecast = Extract<Outlook, { kind: 'forecast' }>;
+
+/** Whether the bank's charge will see it to dawn without touching the reserve. */
+export function judgeNight(night: NightAhead, bank: Bank, now: number) {
+  const { socPct, capacityAh, reservePct, batteryW = 0 } = bank;
+  const volts = night.volts ?? bank.batteryV;
+  if (bank.stale || socPct === undefined || !volts) return { kind: 'stale' } as const;
+  if (!capacityAh) return { kind: 'needsCapacity' } as const;
+
+  const whPerPct = (capacityAh * volts) / 100;
+  const spareWh = Math.max(0, socPct - reservePct) * whPerPct;
+  const { use, until, record } = night;
+  if (!use) {
+    const atThisLoadMs = batteryW < 0 ? (spareWh / -batteryW) * HOUR : undefined;
+    return { kind: 'learning', nights: night.recentWh.length, socPct, atThisLoadMs } as const;
+  }
+
+  /** Part of the study's first quarter hour has passed. */
+  const ahead = Math.max(0, until - now) / (until - night.from);
+  const lasts = (wh: number) => wh * ahead <= spareWh;
+  const chargeAt = ({ at, share }: { at: number; share: number }) => {
+    const after = (wh: number) => Math.max(0, socPct - (wh * ahead * share) / whPerPct);
+    return { at, pct: after(use.wh), lowPct: after(use.highWh), highPct: after(use.lowWh) };
+  };
+  const verdict: Verdict = lasts(use.highWh) ? 'likely' : lasts(use.wh) ? 'tight' : 'unlikely';
+  const shortWh = use.highWh * ahead - spareWh;
+
+  return {
+    kind: 'forecast',
+    verdict,
+    socPct,
+    charging: batteryW > 0,
+    dawn: chargeAt({ at: until, share: 1 }),
+    path: [{ at: now, share: 0 }, ...night.pace.filter(({ at }) => at > now)].map(chargeAt),
+    enoughFor: night.recentWh.filter(lasts).length,
+    recentNights: night.recentWh.length,
+    /** How much less would make it likely. Absent when it is, or when no saving could. */
+    saveW: shortWh > 0 && spareWh > 0 ? Math.ceil((shortWh * HOUR) / (until - now)) : undefined,
+    withoutSunMs: night.dayWh ? (spareWh / night.dayWh) * DAY : undefined,
+    record: { ...record, typicalMissPct: record.typicalMissWh / whPerPct },
+  } as const;
+}

@@ -1,0 +1,87 @@
+import { tz } from '@date-fns/tz';
+import { HOUR, MINUTE } from '@sunberth/core/clock';
+import { rollUp } from '@sunberth/core/energy/recorder';
+import { energyBetween, toMeter } from '@sunberth/core/forecast/meter';
+import { forecastUse } from '@sunberth/core/forecast/nightUse';
+import { eveningBefore, pastNights } from '@sunberth/core/forecast/pastNights';
+import { program } from 'commander';
+import { bisectLeft, bisectRight, median, pairs, sum } from 'd3-array';
+import { addDays } from 'date-fns/addDays';
+import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
+import { setHours } from 'date-fns/setHours';
+import { EnergyLogError, readEnergyLog } from './energyLog';
+
+const ISSUE_HOURS = [18, 20, 22];
+const DAWN_HOUR = 6;
+const LONGEST_SCORED_GAP_MS = 15 * MINUTE;
+/** The log's interval is read from its first rows, so that no forecast depends on later ones. */
+const INTERVAL_ROWS = 50;
+
+function readLoads(file: string, zone: string) {
+  const rows = readEnergyLog(file, zone).flatMap(({ at, values: { loadW } }) =>
+    loadW === undefined ? [] : { at, values: { loadW } },
+  );
+  const times = rows.map(({ at }) => at);
+  const gaps = pairs(times, (before, after) => after - before);
+  const intervalMs = median(gaps.slice(0, INTERVAL_ROWS)) ?? 0;
+  const meter = toMeter(rollUp(rows.map((row) => ({ ...row, intervalMs }))));
+  return { rows, times, gaps, meter };
+}
+
+function backtest(file: string, { zone }: { zone: string }) {
+  const { rows, times, gaps, meter } = readLoads(file, zone);
+  const history = { meters: [meter], witnesses: [] };
+  const [start = 0, end = 0] = [times[0], times.at(-1)];
+  const scores = [];
+  let issued = 0;
+
+  for (const day of eachDayOfInterval({ start, end }, { in: tz(zone) })) {
+    const until = setHours(addDays(day, 1), DAWN_HOUR).getTime();
+    for (const from of ISSUE_HOURS.map((hour) => setHours(day, hour).getTime())) {
+      const use = forecastUse(
+        pastNights(history, from, until),
+        eveningBefore(history, from, until),
+      );
+      if (!use || from > end + LONGEST_SCORED_GAP_MS) continue;
+      issued += 1;
+      const [loadWh, lowWh, highWh] = [use.wh, use.lowWh, use.highWh].map((wh) =>
+        Number(wh.toFixed(1)),
+      );
+      console.log(
+        JSON.stringify({ issuedAt: new Date(from), until: new Date(until), loadWh, lowWh, highWh }),
+      );
+
+      const latest = bisectRight(times, from) - 1;
+      const actual = energyBetween(meter, 'load', from, until);
+      const nightGaps = gaps.slice(latest, bisectLeft(times, until));
+      if (actual === undefined || until > end || Math.max(...nightGaps) > LONGEST_SCORED_GAP_MS)
+        continue;
+      const steady = ((rows[latest]?.values.loadW ?? 0) * (until - from)) / HOUR;
+      scores.push({
+        error: Math.abs(use.wh - actual),
+        steadyError: Math.abs(steady - actual),
+        held: Number(actual >= use.lowWh && actual <= use.highWh),
+      });
+    }
+  }
+
+  console.error(`${issued} forecasts, ${scores.length} of them for nights with no gap.`);
+  if (scores.length === 0) return;
+  const ratio = sum(scores, ({ error }) => error) / sum(scores, ({ steadyError }) => steadyError);
+  const heldPct = (100 * sum(scores, ({ held }) => held)) / scores.length;
+  console.error(`Total error: ${ratio.toFixed(3)} of that of "the latest load continues".`);
+  console.error(`The range held on ${heldPct.toFixed(1)} %.`);
+}
+
+try {
+  program
+    .name('npm run -s backtest --')
+    .description("Runs the app's forecast of the night's load over a CSV log.")
+    .argument('<file>', 'a CSV file with the columns time, solarW and loadW')
+    .requiredOption('--zone <zone>', 'the time zone of the evenings, such as Europe/Berlin')
+    .action(backtest)
+    .parse();
+} catch (error) {
+  if (error instanceof EnergyLogError) program.error(error.message);
+  throw error;
+}
