@@ -1,5 +1,8 @@
+import { register } from 'node:module';
 import { defineConfig } from '@playwright/test';
 import { chromiumOptions } from './e2e/support/chromium';
+
+register('./e2e/support/jsonImports.js', import.meta.url);
 
 export default defineConfig({
   testDir: 'e2e',

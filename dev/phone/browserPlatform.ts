@@ -1,7 +1,9 @@
 import type { PushMessage } from '@sunberth/core/api/notifications';
 import { systemClock } from '@sunberth/core/clock';
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { version } from '../../package.json';
+import { cryptography } from '../../src/services/native/cryptography';
+import { locale } from '../../src/services/native/locale';
+import { storage } from '../../src/services/native/storage';
 import type { Platform, ScreenLock } from '../../src/services/platform';
 import { createOutboxPush } from '../../src/services/push/outboxPush';
 import { createBrowserTray } from '../push/browserTray';
@@ -35,12 +37,7 @@ export function createBrowserPlatform(world: WorldConnection): Platform {
     clock: systemClock,
     build: { serverUrl: location.origin + API_PATH, version },
     radio: createSocketRadio(world),
-    storage: {
-      get: (key) => AsyncStorage.getItem(key),
-      set: (key, value) => AsyncStorage.setItem(key, value),
-      remove: (key) => AsyncStorage.removeItem(key),
-      keys: () => AsyncStorage.getAllKeys(),
-    },
+    storage,
     vault: browserVault,
     network: {
       onConnected(listener) {
@@ -55,7 +52,7 @@ export function createBrowserPlatform(world: WorldConnection): Platform {
     systemSettings: {
       open: (page) => Promise.resolve(world.send({ type: 'openedSettings', page })),
     },
-    locale: { tags: () => [...navigator.languages], temperatureUnit: () => 'celsius' },
+    locale,
     window: {
       applyAppearance(appearance, background) {
         const colorScheme = appearance === 'system' ? 'light dark' : appearance;
@@ -65,10 +62,7 @@ export function createBrowserPlatform(world: WorldConnection): Platform {
     splash: { hide: () => void performance.mark('splash hidden') },
     files: browserFiles,
     downloads: browserDownloads,
-    crypto: {
-      sha256: async (bytes) => new Uint8Array(await crypto.subtle.digest('SHA-256', bytes.slice())),
-      randomUuid: () => crypto.randomUUID(),
-    },
+    crypto: cryptography,
     screenLock: createScreenLock(world),
   };
 
