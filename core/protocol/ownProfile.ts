@@ -1,3 +1,4 @@
+import { isDeviceFault } from '../alarms/rules';
 import { MAX_CHANNELS } from '../device';
 import { OWN_PROFILE_ID } from '../link/unit';
 import { from, range, scaled } from '../profiles/fields';
@@ -32,7 +33,9 @@ export const ownProfile: Profile = {
   blocks: [block(SWITCH_STATES, SWITCH_STATES + MAX_READ - 1)],
   values: Object.fromEntries(LIVE_VALUES.map((value) => [value.key, liveField(value)])),
   faults: [
-    from(range(FAULT_SLOTS.register, FAULT_SLOTS.count), (...codes) => codes.filter(Boolean)),
+    from(range(FAULT_SLOTS.register, FAULT_SLOTS.count), (...codes) =>
+      codes.filter((code) => code !== 0 && isDeviceFault(code)),
+    ),
   ],
   switches: from([SWITCH_STATES], (bits) =>
     range(0, MAX_CHANNELS).map((index) => Boolean(bits & (1 << index))),

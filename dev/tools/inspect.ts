@@ -11,7 +11,7 @@ if (!file) {
 
 try {
   // npm runs scripts in the project's root, and keeps the caller's folder in INIT_CWD.
-  const bytes = await readFile(resolve(process.env.INIT_CWD ?? '.', file));
+  const bytes = await readFile(resolve(String(process.env.INIT_CWD ?? '.'), file));
   const reports = await inspectDump(JSON.parse(new TextDecoder().decode(bytes)));
   console.log(JSON.stringify(reports, null, 2));
 } catch (error) {

@@ -1,6 +1,6 @@
 import { deviceFault } from '@sunberth/core/alarms/deviceFaults';
 import { MINUTE } from '@sunberth/core/clock';
-import { dumpSchema } from '@sunberth/core/link/dump';
+import { dumpSchema, type Dump } from '@sunberth/core/link/dump';
 import { readSettings } from '@sunberth/core/profiles/readSettings';
 import { trueValue } from '@sunberth/core/profiles/settings';
 import { createStockUnit } from './stockUnit';
@@ -33,4 +33,10 @@ export async function inspectDump(json: unknown) {
   }
   session.close();
   return reports;
+}
+
+/** What the app makes of one unit. */
+export async function inspectUnit(unit: Dump['units'][number], radioName?: string) {
+  const [report] = await inspectDump({ radioName, units: [unit] });
+  return report;
 }

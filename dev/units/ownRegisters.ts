@@ -10,7 +10,7 @@ const padded = (words: number[], count: number) =>
   range(0, count).map((index) => words[index] ?? 0);
 const toBits = (bits: number[]) => bits.reduce((word, bit) => word | (1 << bit), 0);
 
-function textWords(text: string, count: number): number[] {
+export function textWords(text: string, count: number): number[] {
   const bytes = new Uint8Array(2 * count);
   new TextEncoder().encodeInto(text, bytes);
   return bytesToWords(bytes);

@@ -3,7 +3,9 @@ import { bytesToWords } from '@sunberth/core/link/frames';
 import { openSession } from '@sunberth/core/link/session';
 import type { Unit, UnitIdentity } from '@sunberth/core/link/unit';
 import { createVirtualClock, type VirtualClock } from '../virtualClock';
+import { createOwnUnit, type OwnUnitOptions } from './ownUnit';
 import { createPeripheral } from './peripheral';
+import { sampleUnit } from './sampleDumps';
 import type { SimulatedUnit } from './simulatedUnit';
 
 interface WatchOptions {
@@ -47,4 +49,31 @@ export function watchUnits(units: SimulatedUnit[], options: WatchOptions = {}) {
 
   const latest = (address: number) => samples.filter((sample) => sample.address === address).at(-1);
   return { clock, peripheral, session, found, samples, latest, requests, silences };
+}
+
+/** A session with one unit of our protocol, by default a CU4, that has given its first sample. */
+export function watchOwnUnit(options: Partial<OwnUnitOptions> & WatchOptions = {}) {
+  const clock = options.clock ?? createVirtualClock();
+  const device = createOwnUnit({
+    type: 'cu4',
+    model: 'CU4',
+    serial: 'CU4-SDS1-Q55K-PG1Q-MB4H',
+    ...options,
+    clock,
+  });
+  device.state.values = { socPct: 78, batteryV: 13.4 };
+  return watchOne(device, { ...options, clock });
+}
+
+/** The same for one of the sample stock units. */
+export const watchStockUnit = (...sample: Parameters<typeof sampleUnit>) =>
+  watchOne(sampleUnit(...sample));
+
+async function watchOne<Device extends SimulatedUnit>(device: Device, options?: WatchOptions) {
+  const watch = watchUnits([device], options);
+  for (let step = 0; step < 300 && watch.samples.length === 0; step++)
+    await watch.clock.advance(100);
+  const [unit] = watch.found;
+  if (!unit) throw new Error('The unit was not found');
+  return { ...watch, device, unit };
 }

@@ -1,0 +1,73 @@
+import { describe, expect, it } from 'vitest';
+import { inspectUnit } from '../../dev/units/inspectDump';
+import { textWords } from '../../dev/units/ownRegisters';
+import { watchOwnUnit } from '../../dev/units/watchUnits';
+import { VALUE_KEYS, VALUE_SPECS } from '../values';
+
+describe('a unit of our protocol', () => {
+  it.each([20, 244])(
+    'describes itself, with 16 channels, over %i-byte packets',
+    async (packetBytes) => {
+      const channelNames = Array.from({ length: 16 }, (_, index) => `Kühlbox ${index}`);
+      const { unit, device, latest } = await watchOwnUnit({
+        channelNames,
+        packetBytes,
+        capabilities: ['switches', 'wifi'],
+      });
+      expect(unit.identity).toEqual({
+        address: 1,
+        profile: 'sunberth',
+        type: 'cu4',
+        model: 'CU4',
+        serial: device.serial,
+        firmwareVersion: '1.4.2',
+        capabilities: ['switches', 'wifi'],
+        channelNames,
+      });
+      expect(latest(1).switches).toHaveLength(16);
+    },
+  );
+
+  it.each(['min', 'max'])('carries every value at its %s', async (end) => {
+    const { clock, unit, device } = await watchOwnUnit({ type: 'bms' });
+    const values = Object.fromEntries(
+      VALUE_KEYS.map((key) => [key, Math.min(VALUE_SPECS[key][end], 2 ** 31 - 1)]),
+    );
+    Object.assign(device.state, { values, faults: [214, 10] });
+    expect(await clock.until(unit.refresh())).toEqual({
+      at: clock.now(),
+      values,
+      faults: [214, 10],
+    });
+  });
+
+  it('reports a tank that it does not measure as absent, and an empty one as 0', async () => {
+    const { clock, unit, device } = await watchOwnUnit();
+    device.state.values = { freshTankPct: 0 };
+    expect((await clock.until(unit.refresh())).values).toEqual({ freshTankPct: 0 });
+  });
+
+  it('stays readable when newer firmware reports a stage that this app lacks', async () => {
+    const { clock, unit, device } = await watchOwnUnit();
+    device.state.values = { socPct: 50, chargeStage: 40 };
+    expect((await clock.until(unit.refresh())).values).toEqual({ socPct: 50 });
+  });
+
+  it('cannot pose as one of the app’s own alarm rules', async () => {
+    const { clock, unit, device } = await watchOwnUnit();
+    device.state.faults = [903, 201];
+    expect((await clock.until(unit.refresh())).faults).toEqual([201]);
+  });
+
+  it('is told the time on connecting', async () => {
+    const { clock, device } = await watchOwnUnit();
+    expect(Math.abs(device.state.clockSetTo - clock.now())).toBeLessThanOrEqual(1000);
+  });
+
+  it('is not decoded if it speaks a later version', async () => {
+    const description = [2, 2, 0, 0, 0, 0, 0, 0, ...textWords('CU4', 40)];
+    expect(
+      await inspectUnit({ address: 1, registers: { 11: [0x5342], 0x5000: description } }),
+    ).toMatchObject({ type: 'other', capabilities: [] });
+  });
+});
