@@ -1,5 +1,4 @@
-import { uniformInt } from 'pure-rand/distribution/uniformInt';
-import { xoroshiro128plus } from 'pure-rand/generator/xoroshiro128plus';
+import { unsafeUniformIntDistribution, xoroshiro128plus } from 'pure-rand';
 import { describe, expect, it } from 'vitest';
 import { chunks } from '../protocol/messages';
 import { crc16 } from './crc16';
@@ -54,7 +53,7 @@ describe('frames', () => {
 
   it('gives no wrong value and misses no intact reply in 100,000 damaged streams', () => {
     const generator = xoroshiro128plus(2027);
-    const int = (min, max) => uniformInt(generator, min, max);
+    const int = (min, max) => unsafeUniformIntDistribution(min, max, generator);
     const randomWords = (count) => Array.from({ length: count }, () => int(0, 1) * int(0, 0xffff));
     const tally = { wrong: 0, missed: 0, decoded: 0, dropped: 0 };
 

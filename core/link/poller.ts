@@ -1,6 +1,6 @@
 import { SECOND, type Cancel, type Clock } from '../clock';
 import { BLE_INTERVAL_MS } from '../device';
-import { failedWith } from './errors';
+import { failedWith, RefusalError, RequestError } from './errors';
 import { IDLE_MS } from './queue';
 
 /** Even when a round takes longer than the interval, the search gets a turn. */
@@ -21,6 +21,12 @@ interface PollerOptions {
   isSearching: () => boolean;
   /** No unit has answered for a long time. Called once for each such silence. */
   onSilent: () => void;
+}
+
+/** A unit that refuses is still there. A listener's own error is raised, but must not end polling. */
+function isMiss(error: Error): boolean {
+  if (!(error instanceof RequestError || error instanceof RefusalError)) void Promise.reject(error);
+  return failedWith(error, 'timeout', 'garbled', 'silent');
 }
 
 /** Polls the units behind one radio in turn, a round every 2 s. */
@@ -47,10 +53,7 @@ export function createPoller({ clock, isSearching, onSilent }: PollerOptions) {
     const due = quietUnitDue();
     for (const target of targets) {
       if (isHeld() || (isQuiet(target) && target !== due)) continue;
-      const missed = await target.poll().then(
-        () => false,
-        (error) => failedWith(error, 'timeout', 'garbled', 'silent'),
-      );
+      const missed = await target.poll().then(() => false, isMiss);
       target.misses = missed ? target.misses + 1 : 0;
       target.triedAt = clock.now();
     }

@@ -157,7 +157,7 @@ describe('what a unit lacks', () => {
       const device = sampleUnit('controller', { without: [0x122], silentWhenUnknown });
       const first = await watchFor(MINUTE, [device]);
       expect(first.latest(16)).toMatchObject({ values: { batteryV: 13.3 }, faults: [] });
-      expect(readsOf(first, 0x100, 35).length).toBeLessThanOrEqual(2);
+      expect(readsOf(first, 0x100, 35)).toHaveLength(silentWhenUnknown ? 2 + rechecks : 1);
 
       const next = await watchFor(10, [device], { known: stored(first) });
       expect(next.samples).toHaveLength(1);

@@ -31,6 +31,9 @@ export interface Session {
   close(): void;
 }
 
+/** For housekeeping whose failure only means that the next connection does it. */
+const untilNextTime = () => {};
+
 /** Finds, identifies and polls the units behind one open link. */
 export function openSession(options: SessionOptions): Session {
   const { link, clock, radioName } = options;
@@ -78,8 +81,7 @@ export function openSession(options: SessionOptions): Session {
     const linked = units.get(found.address) ?? add(found);
     linked.update(reconcile(linked.unit.identity, found));
     startPolling(linked);
-    // Neither matters enough to report, and the next connection tries again.
-    (speaksOurProtocol(found) ? setUnitClock(linked.unit) : linked.retryIgnored()).catch(() => {});
+    if (speaksOurProtocol(found)) setUnitClock(linked.unit).catch(untilNextTime);
   }
 
   // A radio's id can pass to another unit, so one of ours is never taken from memory.
@@ -94,6 +96,7 @@ export function openSession(options: SessionOptions): Session {
     onFound,
     onLikelyDone() {
       searching = false;
+      for (const linked of units.values()) linked.retryIgnored().catch(untilNextTime);
       if (open && !heard) options.onSilent?.();
     },
   }).catch((error) => {

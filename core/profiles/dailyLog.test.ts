@@ -2,11 +2,11 @@ import { describe, expect, it } from 'vitest';
 import { watchStockUnit } from '../../dev/units/watchUnits';
 import { openDailyLog } from './dailyLog';
 
-async function daysOf(id, changes, maxDays = 100) {
+async function daysOf(id, changes, span = { skip: 0, count: 100 }) {
   const { clock, unit } = await watchStockUnit(id, changes);
   const collect = async () => {
     const days = [];
-    for await (const day of (await openDailyLog(unit)).read(maxDays)) days.push(day);
+    for await (const day of (await openDailyLog(unit)).read(span)) days.push(day);
     return days;
   };
   return clock.until(collect());
@@ -16,9 +16,15 @@ const day = (wh) => [125, 144, 0, 0, 300, 0, 0, 0, wh, 0];
 
 describe('a stock unit’s daily log', () => {
   it('takes a controller’s register as the index of a day', async () => {
-    expect(await daysOf('controller', {}, 2)).toEqual([
+    expect(await daysOf('controller', {}, { skip: 0, count: 2 })).toEqual([
       { daysAgo: 0, solarWh: 666, loadWh: 210, peakW: 290 },
       { daysAgo: 1, solarWh: 1240, loadWh: 395, peakW: 315 },
+    ]);
+  });
+
+  it('resumes where an earlier read ended', async () => {
+    expect(await daysOf('controller', {}, { skip: 2, count: 5 })).toMatchObject([
+      { daysAgo: 2, solarWh: 300 },
     ]);
   });
 

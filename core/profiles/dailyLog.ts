@@ -10,6 +10,12 @@ export interface DeviceDay extends DayTotals {
   daysAgo: number;
 }
 
+/** Counted from the newest day in the log. */
+interface DaySpan {
+  skip: number;
+  count: number;
+}
+
 export interface DailyLog {
   /** Rises by one with each new day, on units that count them. */
   daysRun?: number;
@@ -17,7 +23,7 @@ export interface DailyLog {
   /** How many days it can hold by now. */
   length: number;
   /** Newest first. Days that hold no record are left out. */
-  read(maxDays: number, signal?: AbortSignal): AsyncIterable<DeviceDay>;
+  read(span: DaySpan, signal?: AbortSignal): AsyncIterable<DeviceDay>;
 }
 
 /** Undefined for a unit that keeps no daily log. */
@@ -30,10 +36,10 @@ export async function openDailyLog(unit: Unit): Promise<DailyLog | undefined> {
   );
   const length = Math.min(Math.max(daysRun ?? capacity, 1), capacity);
 
-  async function* read(maxDays: number, signal?: AbortSignal) {
-    const end = firstDaysAgo + Math.min(maxDays, length);
+  async function* read({ skip, count }: DaySpan, signal?: AbortSignal) {
+    const end = firstDaysAgo + Math.min(skip + count, length);
     try {
-      for (let daysAgo: number = firstDaysAgo; daysAgo < end && !signal?.aborted; daysAgo++) {
+      for (let daysAgo = firstDaysAgo + skip; daysAgo < end && !signal?.aborted; daysAgo++) {
         const totals = table && (await readDay(unit, table, daysAgo));
         if (totals) yield { ...totals, daysAgo };
       }

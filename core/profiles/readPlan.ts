@@ -22,8 +22,10 @@ export function planReads({ blocks }: Profile, registers: readonly number[]): Pl
 const registersOf = (fields: (Field<unknown> | undefined)[]) =>
   fields.flatMap((field) => field?.registers ?? []);
 
-export const liveRegisters = ({ values, faults, switches }: Profile) =>
-  registersOf([...Object.values(values), ...faults, switches]);
+export const liveRegisters = ({ marker, values, faults, switches }: Profile) => [
+  marker,
+  ...registersOf([...Object.values(values), ...faults, switches]),
+];
 
 /** The settings, and what it takes to tell their true volts. */
 export const settingsRegisters = ({ settings, systemV, bmsLinked, values }: Profile) => [

@@ -1,42 +1,40 @@
 import { deviceFault } from '@sunberth/core/alarms/deviceFaults';
-import { MINUTE } from '@sunberth/core/clock';
+import { SECOND } from '@sunberth/core/clock';
 import { dumpSchema, type Dump } from '@sunberth/core/link/dump';
+import type { Unit } from '@sunberth/core/link/unit';
 import { readSettings } from '@sunberth/core/profiles/readSettings';
 import { trueValue } from '@sunberth/core/profiles/settings';
 import { createStockUnit } from './stockUnit';
-import { watchUnits } from './watchUnits';
+import { watchOne, watchUnits } from './watchUnits';
+
+/** Time for the last unit found to give a sample, even if it ignores some reads. */
+const SETTLE_MS = 30 * SECOND;
 
 /** What the app makes of a register dump, ordered by address. */
 export async function inspectDump(json: unknown) {
   const { radioName, units } = dumpSchema.parse(json);
-  const { clock, session, found, latest } = watchUnits(units.map(createStockUnit), { radioName });
-  await clock.until(session.searched);
-  await clock.advance(MINUTE);
+  const watch = watchUnits(units.map(createStockUnit), { radioName });
+  await watch.clock.until(watch.session.searched);
+  await watch.clock.advance(SETTLE_MS);
 
   const reports = [];
-  for (const unit of found.sort((one, other) => one.identity.address - other.identity.address)) {
-    const { address, type, model, firmwareVersion, capabilities } = unit.identity;
-    const { settings, systemV } = await clock.until(readSettings(unit));
-    const { values = {}, faults = [] } = latest(address) ?? {};
-    reports.push({
-      address,
-      type,
-      model,
-      firmwareVersion,
-      capabilities,
-      values,
-      parameters: Object.fromEntries(
-        settings.map((each) => [each.key, trueValue(each, each.raw, systemV)]),
-      ),
-      alarms: faults.map(deviceFault),
-    });
-  }
-  session.close();
-  return reports;
+  for (const unit of watch.found) reports.push(await reportOn(unit, watch));
+  return reports.sort((one, other) => one.address - other.address);
 }
 
-/** What the app makes of one unit. */
-export async function inspectUnit(unit: Dump['units'][number], radioName?: string) {
-  const [report] = await inspectDump({ radioName, units: [unit] });
-  return report;
+/** The same for a single unit, without waiting for the search to end. */
+export async function inspectUnit(dump: Dump['units'][number], radioName?: string) {
+  const watch = await watchOne(createStockUnit(dump), { radioName });
+  return reportOn(watch.unit, watch);
+}
+
+async function reportOn(unit: Unit, { clock, latest }: ReturnType<typeof watchUnits>) {
+  const { address, type, model, firmwareVersion, capabilities } = unit.identity;
+  const { settings, systemV } = await clock.until(readSettings(unit));
+  const { values = {}, faults = [] } = latest(address) ?? {};
+  const parameters = Object.fromEntries(
+    settings.map((each) => [each.key, trueValue(each, each.raw, systemV)]),
+  );
+  const alarms = faults.map(deviceFault);
+  return { address, type, model, firmwareVersion, capabilities, values, parameters, alarms };
 }

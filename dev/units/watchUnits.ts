@@ -69,7 +69,10 @@ export function watchOwnUnit(options: Partial<OwnUnitOptions> & WatchOptions = {
 export const watchStockUnit = (...sample: Parameters<typeof sampleUnit>) =>
   watchOne(sampleUnit(...sample));
 
-async function watchOne<Device extends SimulatedUnit>(device: Device, options?: WatchOptions) {
+export async function watchOne<Device extends SimulatedUnit>(
+  device: Device,
+  options?: WatchOptions,
+) {
   const watch = watchUnits([device], options);
   for (let step = 0; step < 300 && watch.samples.length === 0; step++)
     await watch.clock.advance(100);
