@@ -70,6 +70,12 @@ export interface Bucket extends Totals {
 export const periodSchema = totalsSchema.extend({ start: z.int(), end: z.int() });
 export type Period = z.infer<typeof periodSchema>;
 
+export const metricsIn = (periods: Period[]) =>
+  METRICS.filter((metric) => periods.some(({ metrics }) => metrics[metric]));
+
+export const flowsIn = (periods: Period[]) =>
+  FLOWS.filter((flow) => periods.some(({ wh }) => wh[flow] !== undefined));
+
 export const emptyTotals = (): Totals => ({ seconds: 0, metrics: {}, wh: {} });
 
 export function addEnergy(sum: Energy, part: Energy): void {

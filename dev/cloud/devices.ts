@@ -1,4 +1,3 @@
-import { TZDate } from '@date-fns/tz';
 import {
   bindDevice,
   getTelemetry,
@@ -7,13 +6,9 @@ import {
   type Telemetry,
 } from '@sunberth/core/api/devices';
 import { ApiError } from '@sunberth/core/api/errors';
-import { getHistory } from '@sunberth/core/api/history';
 import { postReport } from '@sunberth/core/api/reports';
 import { SECOND } from '@sunberth/core/clock';
 import { sampleSchema } from '@sunberth/core/device';
-import { answerHistory } from '@sunberth/core/energy/answers';
-import { rollUp } from '@sunberth/core/energy/recorder';
-import { parse } from 'date-fns/parse';
 import { checkSerial } from '../../server/devices/binding';
 import type { Memory, MemoryDevice } from './memory';
 
@@ -71,14 +66,6 @@ export function mountDevices({ serve, clock, units, devices }: Memory): void {
   serve(getTelemetry, ({ params }) => {
     const device = devices.get(params.id);
     return device ? latest(device) : null;
-  });
-
-  serve(getHistory, ({ params, query }) => {
-    const today = new TZDate(clock.now(), query.zone);
-    const date = query.date ? parse(query.date, 'yyyy-MM-dd', today) : today;
-    return answerHistory({ ...query, deviceId: params.id, date }, (from, to) =>
-      rollUp(devices.get(params.id)?.samples ?? [], from, to),
-    );
   });
 
   serve(postReport, ({ unit: { serial }, body }) => {

@@ -9,6 +9,7 @@ import { mountAccounts } from './accounts';
 import { mountAlarms } from './alarms';
 import { mountDevices } from './devices';
 import { mountFirmware } from './firmware';
+import { mountHistory } from './history';
 import type { Memory } from './memory';
 
 export type MemoryCloud = Awaited<ReturnType<typeof startMemoryCloud>>;
@@ -43,6 +44,7 @@ export async function startMemoryCloud({ clock = systemClock } = {}) {
 
   mountAccounts(memory);
   mountDevices(memory);
+  mountHistory(memory);
   const controls = { ...mountAlarms(memory), ...mountFirmware(memory) };
   app.use(refuseUnknownPath, answerErrors(clock, createLog('error')));
   const { url, close } = await listen(app, { host: '127.0.0.1', port: 0 });

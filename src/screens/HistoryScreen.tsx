@@ -1,5 +1,4 @@
-import { Page } from '../components/ui/Page';
+import { History } from '../components/History/History';
+import { withDevice } from '../navigation/withDevice';
 
-export function HistoryScreen() {
-  return <Page />;
-}
+export const HistoryScreen = withDevice(History);

@@ -1,11 +1,13 @@
 import { createStore } from 'zustand/vanilla';
 import type { Device } from '../devices/device';
+import { NotStoredError } from './shelves';
 import type { Source } from './source';
 
-export interface DownloadState {
+interface DownloadState {
   phase: 'running' | 'done' | 'failed';
   /** Known once a download proves to take more than one step. */
   percent?: number;
+  storageFull?: boolean;
 }
 
 /** Runs one download at a time for each device, over one path, and tells how they stand. */
@@ -21,7 +23,8 @@ export function createDownloads(sources: Source[], onNews: (deviceId: string) =>
       store.setState({ [id]: { phase: 'running', percent } });
     }
 
-    store.setState({ [id]: { phase: 'running' } });
+    // A look for news after the first stays quiet until it finds some.
+    if (!store.getState()[id]) store.setState({ [id]: { phase: 'running' } });
     const outcomes = await Promise.allSettled(
       sources.map((source) =>
         source.download({ device, signal, onProgress, onNews: () => onNews(id) }),
@@ -29,8 +32,9 @@ export function createDownloads(sources: Source[], onNews: (deviceId: string) =>
     );
     if (signal.aborted) return;
     running.delete(id);
-    const failed = outcomes.some(({ status }) => status === 'rejected');
-    store.setState({ [id]: { phase: failed ? 'failed' : 'done' } });
+    const failure = outcomes.find((outcome) => outcome.status === 'rejected');
+    const storageFull = failure?.reason instanceof NotStoredError;
+    store.setState({ [id]: failure ? { phase: 'failed', storageFull } : { phase: 'done' } });
   }
 
   return {

@@ -1,38 +1,22 @@
 import { HOUR, MINUTE, SECOND, sleep } from '@sunberth/core/clock';
-import type { Bucket, Period } from '@sunberth/core/energy/bucket';
-import { covers, mergeSources } from '@sunberth/core/energy/merge';
-import { groupBuckets, stepBoundaries, type Range } from '@sunberth/core/energy/periods';
+import type { Bucket } from '@sunberth/core/energy/bucket';
 import { createNanoEvents } from 'nanoevents';
 import type { BaseServices } from '../baseServices';
 import type { Device } from '../devices/device';
 import { createArchive } from './archive';
 import { createBucketLogSource } from './bucketLogSource';
 import { createCloudSource } from './cloudSource';
-import { createDailyLogSource, type OwnDays } from './dailyLogSource';
+import { createDailyLogSource } from './dailyLogSource';
 import { createDownloads } from './downloads';
 import { openLiveRecording, type LiveRecording } from './liveRecording';
 import { accountFolder, createShelves, deviceFolder } from './shelves';
+import { createViewWatcher } from './views';
 
 const SAVE_LIVE_EVERY_MS = 5 * MINUTE;
 const READ_LOG_EVERY_MS = HOUR;
 const FETCH_CLOUD_EVERY_MS = 15 * MINUTE;
 /** Lets the first screen settle before history takes its share of the phone. */
 const CLOUD_DELAY_MS = 3 * SECOND;
-
-/** One day, week or month of a device. */
-export interface HistoryView {
-  range: Range;
-  /** The quarter hours, hours or days of the chart. */
-  steps: Period[];
-  days: Period[];
-  /** Some of the days have totals that the steps no longer show. */
-  lacksDetail: boolean;
-  ownDays?: OwnDays;
-  /** A moment on the oldest day recorded, or Infinity. */
-  oldest: number;
-  /** When any source was last heard, or 0. */
-  updatedAt: number;
-}
 
 /** Tells whether a device's turn has come again, and if so counts it as taken. */
 function createPace(everyMs: number) {
@@ -52,6 +36,7 @@ export function createHistoryService(services: BaseServices) {
   const { platform, storage, devices, cloud, cloudDevices } = services;
   const events = createNanoEvents<{ change: (deviceId: string) => void }>();
   const announce = (deviceId: string) => events.emit('change', deviceId);
+  const onChange = (listener: (deviceId: string) => void) => events.on('change', listener);
 
   const archive = createArchive(createShelves(storage, devices));
   const bucketLog = createBucketLogSource(services, archive);
@@ -101,30 +86,6 @@ export function createHistoryService(services: BaseServices) {
     announce(deviceId);
   }
 
-  async function bucketsOf(device: Device, from: number, to: number) {
-    return archive.buckets(device, from, to, (await recordingOf(device)).unshelved());
-  }
-
-  async function view(device: Device, range: Range, boundaries: number[], fetched?: Bucket[]) {
-    const stored = await bucketsOf(device, Math.min(...boundaries), Math.max(...boundaries));
-    const buckets = fetched ? mergeSources([stored, fetched]) : stored;
-    const detailed = groupBuckets(buckets, boundaries);
-    const days = await archive.withTotals(device, detailed);
-    const recording = await recordingOf(device);
-    const heard = await Promise.all(
-      [bucketLog, dailyLog, cloudSource].map((source) => source.syncedAt(device)),
-    );
-    return {
-      range,
-      days,
-      steps: range === 'month' ? days : groupBuckets(buckets, stepBoundaries(range, boundaries)),
-      lacksDetail: range !== 'month' && days.some((day, index) => !covers(detailed[index], day)),
-      ownDays: await dailyLog.ownDays(device),
-      oldest: Math.min(await archive.oldest(device), recording.unshelved()[0]?.start ?? Infinity),
-      updatedAt: Math.max(...[...heard, recording.lastAt()].map((at) => at ?? 0)),
-    } satisfies HistoryView;
-  }
-
   devices.events.on('sample', (deviceId, sample) => {
     const device = withHistory(deviceId);
     if (!device) return;
@@ -155,7 +116,7 @@ export function createHistoryService(services: BaseServices) {
   return {
     /** How each device's download stands, by path. */
     downloads: { device: fromDevice.store, cloud: fromCloud.store },
-    onChange: (listener: (deviceId: string) => void) => events.on('change', listener),
+    onChange,
 
     /** Fetches what is new from the device and the cloud, as far as they can be reached. */
     async sync(deviceId: string) {
@@ -167,18 +128,15 @@ export function createHistoryService(services: BaseServices) {
     /** The buckets that start from `from` up to `to`, oldest first, with every source merged. */
     async buckets(deviceId: string, from: number, to: number): Promise<Bucket[]> {
       const device = devices.get(deviceId);
-      return device ? bucketsOf(device, from, to) : [];
+      if (!device) return [];
+      return archive.buckets(device, from, to, (await recordingOf(device)).unshelved());
     },
 
-    /** What the phone holds of the days between `boundaries`. */
-    view: (device: Device, range: Range, boundaries: number[]): Promise<HistoryView> =>
-      view(device, range, boundaries),
-
-    /** The same for a day or week that lacks detail, which the server lends for the while. */
-    async viewFromCloud(device: Device, range: Range, boundaries: number[]): Promise<HistoryView> {
-      const [from, to] = [Math.min(...boundaries), Math.max(...boundaries)];
-      const fetched = device.cloud && (await cloudSource.fetchBuckets(device.cloud.id, from, to));
-      return view(device, range, boundaries, fetched);
-    },
+    watch: createViewWatcher({
+      ...{ clock: platform.clock, archive, recordingOf, onChange },
+      sources: [bucketLog, dailyLog, cloudSource],
+      ownDaysOf: dailyLog.ownDays,
+      fetchBuckets: cloudSource.fetchBuckets,
+    }),
   };
 }

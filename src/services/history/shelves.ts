@@ -37,6 +37,9 @@ function folderOf({ id, cloud }: Device, shelf: Shelf) {
 /** Where a source notes how far it has got. */
 export const bookmarkKey = (device: Device, shelf: Shelf) => `${folderOf(device, shelf)}bookmark`;
 
+/** The phone refused a write, most likely because its storage is full. */
+export class NotStoredError extends Error {}
+
 export interface Row {
   key: string;
   device: Device;
@@ -103,9 +106,7 @@ export function createShelves(storage: StorageService, devices: Pick<DevicesServ
 
   async function save(key: string, text: string) {
     if (!rowOf(key)) return;
-    if (!(await storage.cached(key, ROW_FORMAT).save(text))) {
-      throw new Error('The phone did not store a row of history.');
-    }
+    if (!(await storage.cached(key, ROW_FORMAT).save(text))) throw new NotStoredError();
     await noteSize(key, text);
   }
 

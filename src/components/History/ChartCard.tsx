@@ -1,0 +1,91 @@
+import { metricsIn, type Metric } from '@sunberth/core/energy/bucket';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { HistoryView } from '../../services/history/views';
+import { AppText } from '../ui/AppText';
+import { Card } from '../ui/Card';
+import { IconButton } from '../ui/IconButton';
+import { Rule } from '../ui/Rule';
+import { Select } from '../ui/Select';
+import { Stat, Stats } from '../ui/Stats';
+import { HistoryChart } from './HistoryChart';
+import { sumPeriods } from './series';
+import { useFigures } from './useFigures';
+import { useHistoryTexts } from './useHistoryTexts';
+
+interface Props {
+  view: HistoryView;
+  metric: Metric;
+  /** The device has no 15-minute log. */
+  seenLiveOnly: boolean;
+  onMetric: (metric: Metric) => void;
+  onDate: (date: number) => void;
+}
+
+export function ChartCard({ view, metric, seenLiveOnly, onMetric, onDate }: Props) {
+  const { t } = useTranslation(['history', 'common']);
+  const { range, at: now } = view;
+  const whole = sumPeriods(view.days);
+  const name = useHistoryTexts(now).rangeName(range, whole);
+  const { figures, summary } = useFigures(view, metric);
+  const metrics = [...new Set([...metricsIn(view.listed), metric])];
+  const note = view.lacksDetail ? t('chart.totalsOnly') : seenLiveOnly && t('chart.liveOnly');
+
+  return (
+    <Card>
+      <View style={styles.controls}>
+        <View style={styles.picker}>
+          <Select
+            label={t('metric')}
+            options={metrics.map((value) => ({ value, label: t(`common:value.${value}`) }))}
+            value={metric}
+            onChange={onMetric}
+          />
+        </View>
+        <View style={styles.stepper}>
+          <IconButton
+            icon="chevron-left"
+            label={t(`previous.${range}`)}
+            disabled={view.oldest >= whole.start}
+            onPress={() => onDate(whole.start - 1)}
+          />
+          <AppText variant="captionStrong" centered aria-live="polite" style={styles.name}>
+            {name}
+          </AppText>
+          <IconButton
+            icon="chevron-right"
+            label={t(`next.${range}`)}
+            disabled={whole.end > now}
+            onPress={() => onDate(whole.end)}
+          />
+        </View>
+      </View>
+      <HistoryChart view={view} metric={metric} summary={summary} />
+      <Rule />
+      <Stats>
+        {figures.map((figure) => (
+          <Stat key={figure.label} {...figure} />
+        ))}
+      </Stats>
+      {note && (
+        <AppText variant="caption" tone="muted" centered>
+          {note}
+        </AppText>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  picker: { flexGrow: 1, maxWidth: '100%' },
+  // The arrows' touch areas reach into the card's padding and under the name.
+  stepper: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    marginRight: -14,
+  },
+  name: { flexShrink: 1, fontSize: 15, marginHorizontal: -10, pointerEvents: 'none' },
+});
