@@ -2,6 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { NotificationHost } from '../components/Notifications/NotificationHost';
 import { navigationTheme } from '../constants/Themes';
 import { useScheme } from '../context/ThemeContext';
 import { useKeepScreenOn } from '../hooks/useKeepScreenOn';
@@ -69,6 +70,7 @@ export function AppNavigator() {
         <Stack.Screen name="Account" component={AccountScreen} />
         <Stack.Screen name="About" component={AboutScreen} />
       </Stack.Navigator>
+      <NotificationHost />
     </NavigationContainer>
   );
 }

@@ -1,3 +1,4 @@
+import { NotificationsSection } from '../components/Notifications/NotificationsSection';
 import { DisplaySettings } from '../components/Settings/DisplaySettings';
 import { HelpLinks } from '../components/Settings/HelpLinks';
 import { Page } from '../components/ui/Page';
@@ -6,6 +7,7 @@ export function SettingsScreen() {
   return (
     <Page>
       <DisplaySettings />
+      <NotificationsSection />
       <HelpLinks />
     </Page>
   );

@@ -6,6 +6,7 @@ import { useDeviceName } from '../../hooks/useDevice';
 import { useHeaderActions } from '../../hooks/useHeaderActions';
 import { useAppNavigation } from '../../navigation/routes';
 import type { Device } from '../../services/devices/device';
+import { AlarmBanner } from '../Alarms/AlarmBanner';
 import { ConnectionStrip } from '../Connection/ConnectionStrip';
 import { OfflineCause } from '../Connection/OfflineCause';
 import { SwitchTiles } from '../Switches/SwitchTiles';
@@ -26,6 +27,7 @@ function Readings({ device, layout }: { device: Device; layout: DashboardLayout 
     <Columns
       first={
         <>
+          <AlarmBanner deviceId={device.id} />
           <MainCard deviceId={device.id} layout={layout} />
           <OfflineCause device={device} />
           {device.capabilities.includes('switches') && <SwitchTiles device={device} />}

@@ -6,6 +6,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { useStatus } from '../../hooks/useStatus';
 import { useAppNavigation } from '../../navigation/routes';
 import type { Device } from '../../services/devices/device';
+import { AlarmCount } from '../Alarms/AlarmCount';
 import { ConnectionBadge } from '../Connection/ConnectionBadge';
 import { AppText } from '../ui/AppText';
 import { IconDisc } from '../ui/IconDisc';
@@ -35,6 +36,7 @@ export const DeviceRow = memo(function DeviceRow({ device }: { device: Device })
       caption={
         <View style={styles.badges}>
           <ConnectionBadge device={device} />
+          <AlarmCount deviceId={device.id} />
         </View>
       }
       onPress={() => navigation.navigate('Dashboard', { deviceId: device.id })}

@@ -17,12 +17,14 @@ export function usePagePadding(wide = false) {
 interface Props extends PropsWithChildren {
   /** Stays under the header while the rest scrolls. */
   top?: ReactNode;
+  /** Stays above the keyboard or the home bar, whose inset is its own to keep. */
+  bottom?: ReactNode;
   /** Makes room for two columns on a tablet. */
   wide?: boolean;
 }
 
 /** A scrolling screen that stays usable with the keyboard open. */
-export function Page({ top, wide, children }: Props) {
+export function Page({ top, bottom, wide, children }: Props) {
   const padding = usePagePadding(wide);
   const headerBottom = useSafeAreaInsets().top + Layout.headerHeight;
   return (
@@ -39,6 +41,7 @@ export function Page({ top, wide, children }: Props) {
       >
         {children}
       </ScrollView>
+      {bottom}
     </KeyboardAvoidingView>
   );
 }

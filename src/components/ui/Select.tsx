@@ -9,15 +9,22 @@ import { Icon } from './Icon';
 import type { ChoiceProps } from './Segmented';
 import { Touchable } from './Touchable';
 
+interface Props<Value> extends ChoiceProps<Value> {
+  placeholder?: string;
+  invalid?: boolean;
+  disabled?: boolean;
+}
+
 /**
  * A dropdown. The library places and shows the list; the button and the items are ours, because
  * its own have no role. The button is named "label: choice".
  */
-export function Select<Value>(props: ChoiceProps<Value> & { disabled?: boolean }) {
-  const { label, options, value, onChange, disabled } = props;
+export function Select<Value>(props: Props<Value>) {
+  const { label, options, value, onChange, placeholder = NO_VALUE, invalid, disabled } = props;
   const colors = useColors();
   const dropdown = useRef<IDropdownRef>(null);
-  const chosen = options.find((option) => option.value === value)?.label ?? NO_VALUE;
+  const chosen = options.find((option) => option.value === value)?.label ?? placeholder;
+  const borderColor = colors[invalid ? 'fault' : disabled ? 'line' : 'muted'];
 
   function choose(option: { value: Value }) {
     dropdown.current?.close();
@@ -30,7 +37,7 @@ export function Select<Value>(props: ChoiceProps<Value> & { disabled?: boolean }
       aria-expanded={open}
       disabled={disabled}
       onPress={() => dropdown.current?.open()}
-      style={[styles.line, styles.button, { borderColor: disabled ? colors.line : colors.muted }]}
+      style={[styles.line, styles.button, { borderColor }]}
     >
       <AppText style={styles.label}>{chosen}</AppText>
       <Icon
