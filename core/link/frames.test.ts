@@ -51,6 +51,19 @@ describe('frames', () => {
     expect(found.words).toHaveLength(4);
   });
 
+  it('drops a cut frame whose CRC the next frame happens to complete', () => {
+    const cut = hex('a1 03 1c 00 00 00');
+    const next = reply(0xa1, [0x6184, 0xb9e3, ...Array(9).fill(0), 0xf0d7, 0xcd00, 0xb4a7, 0x20c7]);
+    const stream = join(cut, next);
+    expect(crc16(stream.slice(0, 33))).toBe(0);
+    expect(repliesIn([stream], readRequest(0xa1, 0, 14))).toEqual([]);
+  });
+
+  it('keeps a reply that has noise on either side', () => {
+    const stream = join([0, 0xff], reply(16, [133]), [0, 0, 0]);
+    expect(repliesIn([stream], readRequest(16, 0x101, 1))).toEqual([{ address: 16, words: [133] }]);
+  });
+
   it('gives no wrong value and misses no intact reply in 100,000 damaged streams', () => {
     const generator = xoroshiro128plus(2027);
     const int = (min, max) => unsafeUniformIntDistribution(min, max, generator);

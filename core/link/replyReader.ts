@@ -4,6 +4,7 @@ import {
   bytesToWords,
   EXCEPTION_FLAG,
   READ,
+  WRITE,
   type Reply,
   type Request,
 } from './frames';
@@ -27,7 +28,7 @@ export function createReplyReader(request: Request): (bytes: Uint8Array) => Repl
       if (length === undefined) continue;
       if (start + length > pending.length) break;
       const frame = pending.slice(start, start + length);
-      if (crc16(frame) !== 0) continue;
+      if (crc16(frame) !== 0 || isSpliced(frame, pending.slice(start + length))) continue;
       pending = [];
       return decode(frame);
     }
@@ -42,6 +43,19 @@ function replyLength(request: Request, [address, fn, byteCount]: number[]): numb
   if (fn !== request.fn) return undefined;
   if (fn !== READ) return ECHO_BYTES;
   return byteCount === 2 * request.operand ? byteCount + 5 : undefined;
+}
+
+const isFunction = (byte = 0) => [READ, WRITE].includes(byte & ~EXCEPTION_FLAG);
+
+/**
+ * A frame that was cut short and filled up by the next passes the CRC once in 65,536 times. It
+ * gives itself away by holding that frame's start, and being followed by its rest.
+ */
+function isSpliced(frame: number[], after: number[]): boolean {
+  if (after.length < 2 || isFunction(after[1])) return false;
+  return frame.some(
+    (byte, index) => index > 0 && byte === frame[0] && isFunction(frame[index + 1]),
+  );
 }
 
 function decode([address = 0, fn = 0, ...rest]: number[]): Reply {

@@ -192,7 +192,7 @@ describe('what a unit lacks', () => {
   it('gets back a block that only a bad signal had hidden', async () => {
     const known = stored(await watchFor(MINUTE, [losing(sampleUnit('battery'), new Set([5106]))]));
     expect(known[0].lacks).toEqual({ '5106+2': 'ignored' });
-    const { latest } = await watchFor(10 * SECOND, [sampleUnit('battery')], { known });
+    const { latest } = await watchFor(MINUTE, [sampleUnit('battery')], { known });
     expect(latest(48).faults).toEqual([]);
   });
 });

@@ -25,7 +25,7 @@ export async function readSettings(unit: Unit): Promise<SettingsReading> {
 }
 
 /** The commoner first, since 36 and 48 V banks overlap. */
-const SYSTEM_VOLTAGES = [12, 24, 48, 36];
+export const SYSTEM_VOLTAGES = [12, 24, 48, 36];
 /** Where a working 12 V bank can stand. */
 const BANK_V = { min: 10, max: 16 };
 
