@@ -119,7 +119,8 @@ export const hybridInverter: Profile = {
     ]),
     ...voltageLadder(BATTERY_RANGE),
     setting('chargeCurrentA', 0xe20a, [0, 2000], { scale: 0.1 }),
-    setting('solarChargeCurrentA', 0xe001, [0, 1500], { scale: 0.1 }),
+    // The document says 150 A, but a real unit holds 200 A.
+    setting('solarChargeCurrentA', 0xe001, [0, 2000], { scale: 0.1 }),
     setting('mainsChargeCurrentA', 0xe205, [0, 2000], { scale: 0.1 }),
     choice('chargeSource', 0xe20f, CHARGE_SOURCES),
     choice('outputPriority', 0xe204, OUTPUT_PRIORITIES),
