@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NotificationHost } from '../components/Notifications/NotificationHost';
+import { ReturnToSignIn } from '../components/SignIn/ReturnToSignIn';
 import { navigationTheme } from '../constants/Themes';
 import { useScheme } from '../context/ThemeContext';
 import { useKeepScreenOn } from '../hooks/useKeepScreenOn';
@@ -71,6 +72,7 @@ export function AppNavigator() {
         <Stack.Screen name="About" component={AboutScreen} />
       </Stack.Navigator>
       <NotificationHost />
+      <ReturnToSignIn />
     </NavigationContainer>
   );
 }

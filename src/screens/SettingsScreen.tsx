@@ -1,3 +1,4 @@
+import { AccountSettings } from '../components/Account/AccountSettings';
 import { NotificationsSection } from '../components/Notifications/NotificationsSection';
 import { DisplaySettings } from '../components/Settings/DisplaySettings';
 import { HelpLinks } from '../components/Settings/HelpLinks';
@@ -6,6 +7,7 @@ import { Page } from '../components/ui/Page';
 export function SettingsScreen() {
   return (
     <Page>
+      <AccountSettings />
       <DisplaySettings />
       <NotificationsSection />
       <HelpLinks />

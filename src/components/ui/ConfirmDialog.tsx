@@ -10,7 +10,8 @@ interface Props extends PropsWithChildren {
   title: string;
   text?: string;
   confirmLabel: string;
-  cancelLabel?: string;
+  /** Null leaves the button out, for a dialog that only tells. */
+  cancelLabel?: string | null;
   onConfirm: () => void;
   onCancel: () => void;
   destructive?: boolean;
@@ -46,12 +47,14 @@ export function ConfirmDialog(props: Props) {
               {children}
             </ScrollView>
             <View style={styles.actions}>
-              <ActionButton
-                kind="plain"
-                label={cancelLabel ?? t('action.cancel')}
-                onPress={onCancel}
-                style={styles.action}
-              />
+              {cancelLabel !== null && (
+                <ActionButton
+                  kind="plain"
+                  label={cancelLabel ?? t('action.cancel')}
+                  onPress={onCancel}
+                  style={styles.action}
+                />
+              )}
               <ActionButton
                 label={confirmLabel}
                 onPress={onConfirm}

@@ -8,21 +8,27 @@ import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
 import { Touchable } from './Touchable';
 
-export interface MenuItem {
+interface MenuItem {
   icon: IconName;
   label: string;
   onPress: () => void;
 }
 
-/** The three-dot menu of a header. Items that are false are left out. */
-export function HeaderMenu({ items }: { items: (MenuItem | false | undefined)[] }) {
+interface Props {
+  /** Those that are false are left out. */
+  items: (MenuItem | false | undefined)[];
+  icon?: IconName;
+  label?: string;
+}
+
+export function HeaderMenu({ items, icon = 'dots-vertical', label }: Props) {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
   const anchor = (
     <IconButton
-      icon="dots-vertical"
+      icon={icon}
       tone="onHeader"
-      label={t('action.more')}
+      label={label ?? t('action.more')}
       onPress={() => setOpen(true)}
     />
   );
