@@ -33,7 +33,13 @@ export async function startMemoryCloud({ clock = systemClock } = {}) {
       },
       findUnit(secret) {
         const unit = memory.units.get(secret);
-        return unit && { serial: unit.serial, deviceId: null, boundAt: null };
+        return (
+          unit && {
+            serial: unit.serial,
+            binding: null,
+            refreshBinding: () => Promise.resolve(null),
+          }
+        );
       },
       findDevice({ accountId }, id) {
         const device = memory.devices.get(id);
