@@ -1,5 +1,10 @@
+import { AccountDetails } from '../components/Account/AccountDetails';
 import { Page } from '../components/ui/Page';
 
 export function AccountScreen() {
-  return <Page />;
+  return (
+    <Page>
+      <AccountDetails />
+    </Page>
+  );
 }

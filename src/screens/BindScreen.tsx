@@ -1,5 +1,11 @@
+import { BindForm } from '../components/Bind/BindForm';
 import { Page } from '../components/ui/Page';
+import type { ScreenProps } from '../navigation/routes';
 
-export function BindScreen() {
-  return <Page />;
+export function BindScreen({ route }: ScreenProps<'Bind'>) {
+  return (
+    <Page>
+      <BindForm deviceId={route.params?.deviceId} />
+    </Page>
+  );
 }

@@ -1,5 +1,4 @@
-import { Page } from '../components/ui/Page';
+import { WifiSetup } from '../components/WifiSetup/WifiSetup';
+import { withDevice } from '../navigation/withDevice';
 
-export function WifiSetupScreen() {
-  return <Page />;
-}
+export const WifiSetupScreen = withDevice(WifiSetup);

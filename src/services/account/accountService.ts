@@ -1,5 +1,117 @@
+import {
+  accountSchema,
+  confirmEmail,
+  deleteAccount,
+  getAccount,
+  login,
+  register,
+  resetPassword,
+  updateAccount,
+  type Account,
+  type AccountPreferences,
+  type SignedIn,
+} from '@sunberth/core/api/accounts';
+import { z } from 'zod';
+import { createStore } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
 import type { BaseServices } from '../baseServices';
 
-export function createAccountService(_services: BaseServices) {
-  return {};
+const stateSchema = z.object({
+  /** Outlasts a sign-in that expires, to tell whose data the phone holds. */
+  account: accountSchema.optional(),
+  /** What this phone last told the account, so that two phones do not keep overruling each other. */
+  sent: updateAccount.body.optional(),
+});
+type AccountState = z.infer<typeof stateSchema>;
+
+type Credentials = z.input<typeof login.body>;
+
+/** Who is signed in, and what signing in, signing out and deleting do to the phone's data. */
+export async function createAccountService(services: BaseServices) {
+  const { platform, storage, cloud, preferences, language, devices, cloudDevices } = services;
+  const record = storage.durable('account', { version: 1, schema: stateSchema });
+  const stored = await record.load();
+  const store = createStore<AccountState>(() => stored ?? {});
+  let wantsSignIn = cloud.store.getState().signedIn;
+
+  function keep(change: AccountState) {
+    store.setState(change);
+    return record.save(store.getState());
+  }
+
+  function phonePreferences(): AccountPreferences {
+    const chosen = preferences.store.getState();
+    return {
+      locale: language.store.getState().language,
+      followsSystemLanguage: chosen.language === 'system',
+      theme: chosen.appearance,
+      timeZone: new Intl.DateTimeFormat().resolvedOptions().timeZone,
+    };
+  }
+
+  async function sendPreferences() {
+    const body = phonePreferences();
+    if (!cloud.store.getState().signedIn || shallow(body, store.getState().sent)) return;
+    await keep({ account: await cloud.call(updateAccount, { body }), sent: body });
+  }
+
+  let sending = Promise.resolve();
+  /** One at a time, so that the last choice lands last. A failure waits for the next occasion. */
+  function syncPreferences() {
+    sending = sending.then(sendPreferences).catch(() => {});
+  }
+
+  /** Where the account just follows the system, a choice made on this phone stands. */
+  function adoptPreferences({ locale, followsSystemLanguage, theme }: Account) {
+    preferences.update({
+      welcomed: true,
+      ...(!followsSystemLanguage && { language: locale }),
+      ...(theme !== 'system' && { appearance: theme }),
+    });
+  }
+
+  async function enter({ account, ...tokens }: SignedIn) {
+    if (store.getState().account?.id !== account.id) cloudDevices.clear();
+    await keep({ account, sent: undefined });
+    adoptPreferences(account);
+    await cloud.signIn(tokens);
+    wantsSignIn = true;
+  }
+
+  async function signOut() {
+    wantsSignIn = false;
+    store.setState({}, true);
+    const signedOut = cloud.signOut();
+    cloudDevices.clear();
+    await Promise.all([signedOut, record.remove()]);
+  }
+
+  preferences.store.subscribe(syncPreferences);
+  cloud.store.subscribe(({ reachable }) => reachable && syncPreferences());
+  platform.lifecycle.onForeground(syncPreferences);
+  syncPreferences();
+
+  return {
+    store,
+    signOut,
+    /** Whether the server has ended the sign-in since the app started. */
+    hasJustExpired: () => wantsSignIn && !cloud.store.getState().signedIn,
+    signIn: (body: Credentials) => cloud.call(login, { body }).then(enter),
+    create: (credentials: Credentials) =>
+      cloud
+        .call(register, { body: { ...credentials, preferences: phonePreferences() } })
+        .then(enter),
+    resetPassword: (body: z.input<typeof resetPassword.body>) =>
+      cloud.call(resetPassword, { body }).then(enter),
+    confirmEmail: async (body: z.input<typeof confirmEmail.body>) =>
+      keep({ account: await cloud.call(confirmEmail, { body }) }),
+    /** The address can have been confirmed on another phone. */
+    reload: async () => keep({ account: await cloud.call(getAccount, {}) }),
+    delete: async (body: z.input<typeof deleteAccount.body>) => {
+      await cloud.call(deleteAccount, { body });
+      await signOut();
+      for (const { id } of devices.list()) devices.forget(id);
+      preferences.reset();
+    },
+  };
 }
