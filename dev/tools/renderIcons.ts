@@ -1,7 +1,7 @@
 // Renders the app's icons and splash image from logo.svg: npx tsx dev/tools/renderIcons.ts
 import { chromium } from '@playwright/test';
-import { execFileSync } from 'node:child_process';
 import { readFile } from 'node:fs/promises';
+import { chromiumOptions } from '../../e2e/support/chromium';
 
 const FOLDER = 'src/assets/images';
 const TEAL = '#007c8c';
@@ -16,9 +16,7 @@ const IMAGES = [
 ];
 
 const logo = await readFile(`${FOLDER}/logo.svg`, 'utf8');
-const browser = await chromium.launch({
-  executablePath: execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim(),
-});
+const browser = await chromium.launch(chromiumOptions);
 try {
   for (const { name, pixels, share, background, white } of IMAGES) {
     const page = await browser.newPage({ viewport: { width: pixels, height: pixels } });

@@ -29,8 +29,8 @@ export function createRadioAccess(radio: Radio): RadioAccess {
 
   return {
     async findObstacle() {
-      if (!(await radio.hasPermission())) return 'permission';
       await (started ??= new Promise(watch));
+      if (!(await radio.hasPermission())) return 'permission';
       return state === 'on' ? undefined : state;
     },
     onChange: (listener) => events.on('change', listener),

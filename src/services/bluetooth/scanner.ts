@@ -7,7 +7,7 @@ import type { ScanState } from './types';
 export const SCAN_MS = 15 * SECOND;
 /** Rows that changed places with every advert could not be tapped. */
 const SORT_EVERY_MS = SECOND;
-/** Nothing announces that Location was switched on, or that Android takes scans again. */
+/** Android announces neither a new permission, nor Location, nor that it takes scans again. */
 const RECHECK_MS = 3 * SECOND;
 
 export const IDLE_SCAN: ScanState = { phase: 'idle', endsAt: 0, adverts: [] };
@@ -47,7 +47,6 @@ export function createScanner(dependencies: ScannerDependencies) {
   async function fail(problem: RadioFailure) {
     const signal = nextRun();
     if (state.problem !== problem) publish({ phase: 'failed', problem });
-    if (problem !== 'locationOff' && problem !== 'scanThrottled') return;
     await sleep(clock, RECHECK_MS, signal);
     await scan(signal, { mayFailAgain: true });
   }
