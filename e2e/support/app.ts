@@ -65,7 +65,7 @@ export function createApp(page: Page, locale = 'en') {
       await tap('common:screen.Bind');
       await page.getByRole('textbox').nth(0).fill(unit.serial);
       await page.getByRole('textbox').nth(1).fill(name);
-      await page.keyboard.press('Enter');
+      await tap('account:bind.action');
       await reachDashboard();
       await unit.reportNow();
     },
