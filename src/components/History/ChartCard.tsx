@@ -28,6 +28,7 @@ export function ChartCard({ view, metric, seenLiveOnly, onMetric, onDate }: Prop
   const whole = sumPeriods(view.days);
   const name = useHistoryTexts(now).rangeName(range, whole);
   const { figures, summary } = useFigures(view, metric);
+  const lines = figures.length > 3 ? [figures.slice(0, 2), figures.slice(2)] : [figures];
   const metrics = [...new Set([...metricsIn(view.listed), metric])];
   const note = view.lacksDetail ? t('chart.totalsOnly') : seenLiveOnly && t('chart.liveOnly');
 
@@ -62,11 +63,13 @@ export function ChartCard({ view, metric, seenLiveOnly, onMetric, onDate }: Prop
       </View>
       <HistoryChart view={view} metric={metric} summary={summary} />
       <Rule />
-      <Stats>
-        {figures.map((figure) => (
-          <Stat key={figure.label} {...figure} />
-        ))}
-      </Stats>
+      {lines.map((line, index) => (
+        <Stats key={index}>
+          {line.map((figure) => (
+            <Stat key={figure.label} {...figure} />
+          ))}
+        </Stats>
+      ))}
       {note && (
         <AppText variant="caption" tone="muted" centered>
           {note}
@@ -79,13 +82,15 @@ export function ChartCard({ view, metric, seenLiveOnly, onMetric, onDate }: Prop
 const styles = StyleSheet.create({
   controls: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   picker: { flexGrow: 1, maxWidth: '100%' },
-  // The arrows' touch areas reach into the card's padding and under the name.
+  // Its width does not follow the name, so that the arrows stay put while they are tapped.
   stepper: {
+    flexBasis: 176,
     flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
+    marginLeft: -6,
     marginRight: -14,
   },
-  name: { flexShrink: 1, fontSize: 15, marginHorizontal: -10, pointerEvents: 'none' },
+  name: { flex: 1, fontSize: 15, marginHorizontal: -14, pointerEvents: 'none' },
 });

@@ -97,11 +97,11 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: 5,
   },
-  words: { width: '34%' },
+  words: { width: '34%', minWidth: 104 },
   bars: { flex: 1 },
   line: { flexDirection: 'row', alignItems: 'center' },
   track: { flex: 1 },
   bar: { height: 12, minWidth: 2, borderRadius: 6 },
   pale: { opacity: 0.5 },
-  figure: { minWidth: 94, alignItems: 'flex-end' },
+  figure: { minWidth: 88, alignItems: 'flex-end' },
 });

@@ -6,7 +6,7 @@ import { deviceFolder } from './shelves';
 import type { Source } from './source';
 
 const MOST_DAYS = 1100;
-const DAYS_PER_WRITE = 31;
+const DAYS_PER_WRITE = 14;
 
 const figure = z.number().nullish();
 /** Solar, charge and load in Wh, and the peak in W. A list is a third the size of an object. */
