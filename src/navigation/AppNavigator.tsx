@@ -21,10 +21,12 @@ import { FirmwareScreen } from '../screens/FirmwareScreen';
 import { HistoryScreen } from '../screens/HistoryScreen';
 import { ParametersScreen } from '../screens/ParametersScreen';
 import { ResetPasswordScreen } from '../screens/ResetPasswordScreen';
+import { RigScreen } from '../screens/RigScreen';
 import { ScanScreen } from '../screens/ScanScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { SignInScreen } from '../screens/SignInScreen';
 import { SwitchesScreen } from '../screens/SwitchesScreen';
+import { TonightScreen } from '../screens/TonightScreen';
 import { TourScreen } from '../screens/TourScreen';
 import { WelcomeScreen } from '../screens/WelcomeScreen';
 import { WifiSetupScreen } from '../screens/WifiSetupScreen';
@@ -67,6 +69,8 @@ export function AppNavigator() {
         <Stack.Screen name="AlarmSettings" component={AlarmSettingsScreen} />
         <Stack.Screen name="Firmware" component={FirmwareScreen} />
         <Stack.Screen name="WifiSetup" component={WifiSetupScreen} />
+        <Stack.Screen name="Rig" component={RigScreen} />
+        <Stack.Screen name="Tonight" component={TonightScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="Account" component={AccountScreen} />
         <Stack.Screen name="About" component={AboutScreen} />

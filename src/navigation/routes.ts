@@ -23,6 +23,8 @@ export type Routes = {
   AlarmSettings: OfDevice;
   Firmware: OfDevice;
   WifiSetup: OfDevice;
+  Rig: { rigId: string };
+  Tonight: OfDevice;
   Settings: undefined;
   Account: undefined;
   About: undefined;

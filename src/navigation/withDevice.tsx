@@ -1,20 +1,13 @@
-import { useEffect, type ComponentType } from 'react';
+import type { ComponentType } from 'react';
 import { useDevice } from '../hooks/useDevice';
 import type { Device } from '../services/devices/device';
-import { useAppNavigation } from './routes';
+import { useLeaveWhenGone } from './useLeaveWhenGone';
 
-/** Makes a screen about one device, which returns to the list if that device is removed. */
+/** Makes a screen of a feature that is about one device. */
 export function withDevice(Feature: ComponentType<{ device: Device }>) {
   return function DeviceScreen({ route }: { route: { params: { deviceId: string } } }) {
-    const navigation = useAppNavigation();
     const device = useDevice(route.params.deviceId);
-    const isGone = !device;
-    useEffect(() => {
-      if (!isGone) return;
-      const leave = () => navigation.popTo('Devices');
-      if (navigation.isFocused()) leave();
-      return navigation.addListener('focus', leave);
-    }, [isGone, navigation]);
+    useLeaveWhenGone(!device);
     return device ? <Feature key={device.id} device={device} /> : null;
   };
 }

@@ -6,13 +6,16 @@ import { useDeviceName } from '../../hooks/useDevice';
 import { useHeaderActions } from '../../hooks/useHeaderActions';
 import { useAppNavigation } from '../../navigation/routes';
 import type { Device } from '../../services/devices/device';
+import { countsCharge } from '../../services/rigs/tonightService';
 import { AlarmBanner } from '../Alarms/AlarmBanner';
 import { ConnectionStrip } from '../Connection/ConnectionStrip';
 import { OfflineCause } from '../Connection/OfflineCause';
 import { SwitchTiles } from '../Switches/SwitchTiles';
+import { TonightRow } from '../Tonight/TonightRow';
 import { Columns } from '../ui/Columns';
 import { EmptyState } from '../ui/EmptyState';
 import { Page } from '../ui/Page';
+import { RowGroup } from '../ui/RowGroup';
 import { Details } from './Details';
 import { DeviceMenu } from './DeviceMenu';
 import { FeatureTiles } from './FeatureTiles';
@@ -38,6 +41,7 @@ function Readings({ device, layout }: { device: Device; layout: DashboardLayout 
       second={
         <>
           <FeatureTiles device={device} />
+          <RowGroup>{countsCharge(device) && <TonightRow deviceId={device.id} />}</RowGroup>
           <Details device={device} keys={VALUE_KEYS.filter((key) => !placed.includes(key))} />
         </>
       }

@@ -8,6 +8,9 @@ import { useServices } from '../../context/ServicesContext';
 import { useDevices } from '../../hooks/useDevice';
 import { useHeaderActions } from '../../hooks/useHeaderActions';
 import { useAppNavigation } from '../../navigation/routes';
+import { RigCard } from '../Rig/RigCard';
+import { RigOffer } from '../Rig/RigOffer';
+import { useRigs } from '../Rig/useRig';
 import { Callout } from '../ui/Callout';
 import { IconButton } from '../ui/IconButton';
 import { ListCell } from '../ui/ListCell';
@@ -22,6 +25,7 @@ export function DeviceList() {
   const { t } = useTranslation(['devices', 'common']);
   const navigation = useAppNavigation();
   const devices = useDevices();
+  const rigs = useRigs();
   const padding = usePagePadding();
   const storageFails = useStore(useServices().storage.store, (state) => state.failing);
   const { refreshing, refresh } = useRefresh();
@@ -66,10 +70,19 @@ export function DeviceList() {
       ListHeaderComponent={
         <View style={styles.head}>
           {storageFails && <Callout kind="fault" text={t('list.storageFull')} />}
+          {rigs.map((rig) => (
+            <RigCard key={rig.id} rig={rig} />
+          ))}
+          <RigOffer place="above" />
           <Section icon="devices" title={t('list.mine')} />
         </View>
       }
-      ListFooterComponent={<AddButtons />}
+      ListFooterComponent={
+        <>
+          <AddButtons />
+          <RigOffer place="below" />
+        </>
+      }
       ListFooterComponentStyle={styles.foot}
     />
   );
@@ -77,5 +90,5 @@ export function DeviceList() {
 
 const styles = StyleSheet.create({
   head: { gap: Layout.gap, paddingBottom: 10 },
-  foot: { paddingTop: Layout.gap },
+  foot: { paddingTop: Layout.gap, gap: 4 },
 });
