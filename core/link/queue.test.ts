@@ -74,6 +74,14 @@ describe('the request queue', () => {
     expect(await clock.until(read(VOLTS))).toMatchObject({ words: [133] });
   });
 
+  it('does not let a late poll reply pass for a read that identifies the unit', async () => {
+    const { clock, conditions, read } = setUp();
+    conditions.delayMs = 3000;
+    await clock.until(read(SOC));
+    conditions.delayMs = 0;
+    expect(await clock.until(read(0x1a, { marker: undefined }))).toMatchObject({ words: [16] });
+  });
+
   it('gives no wrong value, however late replies come', async () => {
     const { clock, device, conditions, read } = setUp();
     let answered = 0;

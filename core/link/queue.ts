@@ -42,7 +42,7 @@ export function createQueue(link: RadioLink, clock: Clock): Queue {
   let cancelRest: Cancel | undefined;
   let inFlight: { receive(bytes: Uint8Array): void; fail(error: RequestError): void } | undefined;
   /** By address, the request whose reply may still be on its way. */
-  const unanswered = new Map<number, Request>();
+  const unanswered = new Map<number, Job>();
   const unsubscribe = link.frames.onBytes((bytes) => inFlight?.receive(bytes));
 
   function exchange(request: Request, timeoutMs = REPLY_TIMEOUT_MS): Promise<Reply> {
@@ -85,16 +85,20 @@ export function createQueue(link: RadioLink, clock: Clock): Queue {
    * A reply names no register, so a late one could pass for the next. Units answer in order: once
    * a read of a length that neither request has is answered, nothing older can follow.
    */
-  async function drain({ request, marker }: Job): Promise<void> {
+  async function drain({ request, ...job }: Job): Promise<void> {
     const { address } = request;
     const lost = unanswered.get(address) ?? unanswered.get(ANY_ADDRESS);
+    const marker = job.marker ?? lost?.marker;
     if (!lost || marker === undefined) return;
-    const count = [3, 4].find((size) => size !== lost.operand && size !== request.operand) ?? 2;
+    const count =
+      [3, 4].find((size) => size !== lost.request.operand && size !== request.operand) ?? 2;
     const markerRead = readRequest(address, marker, count);
     try {
       // An exception has no length to tell it by: it can be the late reply itself.
       if ((await exchange(markerRead)).exception !== undefined) await exchange(markerRead);
     } catch (error) {
+      // Only a request without a marker can find another kind of unit at this address.
+      if (job.marker === undefined) return;
       throw failedWith(error, 'closed') ? error : new RequestError('silent');
     }
     unanswered.delete(address);
@@ -109,7 +113,7 @@ export function createQueue(link: RadioLink, clock: Clock): Queue {
     try {
       return await exchange(request, job.timeoutMs);
     } catch (error) {
-      unanswered.set(request.address, request);
+      unanswered.set(request.address, job);
       throw error;
     }
   }

@@ -121,6 +121,14 @@ describe('the search for units', () => {
     expect(watch.silences).toEqual([]);
   });
 
+  it('does not lose a unit known at 255 when it gets company', async () => {
+    const [{ identity }] = (await search([sampleUnit('controller', { address: 255 })])).found;
+    const watch = await search([sampleUnit('controller'), sampleUnit('battery')], {
+      known: [identity],
+    });
+    expect(placesOf(watch)).toEqual(['battery@48', 'controller@16']);
+  });
+
   it('says once, within half a minute, that nothing answers', async () => {
     const { clock, silences } = watchUnits([]);
     await clock.advance(30 * SECOND);

@@ -64,7 +64,7 @@ export async function searchUnits({
   const found = new Map<number, UnitIdentity>();
   const tried = new Set<string>();
   /** A unit that is reached at 255, and must not count again when its own address turns up. */
-  let unplaced = known.find(({ address }) => address === ANY_ADDRESS);
+  let unplaced: UnitIdentity | undefined;
   let missed: (Place & { readReply: ReturnType<typeof createReplyReader> })[] = [];
   const answeredLate: Place[] = [];
 
@@ -80,7 +80,10 @@ export async function searchUnits({
     const request = readRequest(address, ...spanOf(profile.signature));
     const reply = await queue.send(request, { priority: 'idle', timeoutMs }).catch(ifUnserved);
     if (reply) {
-      const identity = await identify(readAt(address), { address, radioName, likely: profile });
+      const ask = () => identify(readAt(address), { address, radioName, likely: profile });
+      const first = await ask();
+      // Lost replies make any unit look like a stranger, so that finding is checked.
+      const identity = first.profile === otherProfile.id ? await ask() : first;
       return { identity, answeredFrom: reply.address };
     }
     if (timeoutMs < REPLY_TIMEOUT_MS) {
@@ -93,8 +96,9 @@ export async function searchUnits({
 
   function report(identity: UnitIdentity): void {
     found.set(identity.address, identity);
-    if (identity.address !== ANY_ADDRESS && isSameModel(identity, unplaced)) unplaced = undefined;
+    if (isSameModel(identity, unplaced)) unplaced = undefined;
     else onFound(identity);
+    if (identity.address === ANY_ADDRESS) unplaced = identity;
   }
 
   async function visit(place: Place, timeoutMs = REPLY_TIMEOUT_MS) {
@@ -130,17 +134,15 @@ export async function searchUnits({
       addresses.map((address) => ({ address, profile })),
       isPlaced,
     );
-    if (!isPlaced()) {
-      report(identity);
-      unplaced = identity;
-    }
+    if (!isPlaced()) report(identity);
   }
 
   /** A unit of ours is alone behind its radio. The first request after connecting can be lost. */
   async function findOwnUnit(): Promise<void> {
     for (let attempt = 1; attempt <= OWN_ATTEMPTS && found.size === 0; attempt++) {
       const there = await examine({ address: OWN_ADDRESS, profile: ownProfile }, REPLY_TIMEOUT_MS);
-      if (there && speaksOurProtocol(there.identity)) report(there.identity);
+      if (there && (speaksOurProtocol(there.identity) || attempt === OWN_ATTEMPTS))
+        report(there.identity);
     }
     onLikelyDone();
   }
