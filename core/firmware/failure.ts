@@ -25,3 +25,6 @@ export class FirmwareError extends Error {
     super(`The firmware update failed: ${failure}`, options);
   }
 }
+
+export const failureOf = (error: unknown): FirmwareFailure =>
+  error instanceof FirmwareError ? error.failure : 'stalled';

@@ -1,20 +1,28 @@
 import { compare, validate } from 'compare-versions';
 import type { FirmwareRelease } from '../api/firmware';
-import { SECOND, type Clock } from '../clock';
+import { SECOND, sleep, type Clock } from '../clock';
 import type { Unit } from '../link/unit';
-import { FirmwareError } from './failure';
+import { failureOf, FirmwareError } from './failure';
 import { findBlocks, readGates } from './gates';
 import { advanceJob, newJob, type FirmwareJob, type JobEvent } from './job';
 import { commitImage, transferImage, type CheckedImage } from './transfer';
 
 const CONNECT_WAIT_MS = 20 * SECOND;
+const RESTART_GRACE_MS = 2 * SECOND;
 const REBOOT_WAIT_MS = 90 * SECOND;
+
+export interface UnitWait {
+  ms: number;
+  signal?: AbortSignal;
+  /** The unit of a link that has ended. */
+  except?: Unit;
+}
 
 interface UpdatePorts {
   clock: Clock;
   signal: AbortSignal;
-  /** The unit as soon as it is connected, or undefined after `ms` or an abort. */
-  awaitUnit: (ms: number, signal?: AbortSignal) => Promise<Unit | undefined>;
+  /** The unit as soon as it is connected, or undefined once the wait is over. */
+  awaitUnit: (wait: UnitWait) => Promise<Unit | undefined>;
   loadImage: (onProgress: (bytes: number) => void) => Promise<CheckedImage>;
   onChange: (job: FirmwareJob) => void;
 }
@@ -40,7 +48,7 @@ export async function runUpdate(release: FirmwareRelease, ports: UpdatePorts) {
   const report = (event: JobEvent) => onChange((job = advanceJob(job, event)));
 
   async function passGates(): Promise<Unit> {
-    const unit = await awaitUnit(CONNECT_WAIT_MS, signal);
+    const unit = await awaitUnit({ ms: CONNECT_WAIT_MS, signal });
     const readings = unit && (await readGates(unit, clock));
     if (signal.aborted) throw new FirmwareError('cancelled');
     if (!unit || !readings) throw new FirmwareError('notConnected');
@@ -62,6 +70,8 @@ export async function runUpdate(release: FirmwareRelease, ports: UpdatePorts) {
       await transferImage(unit.link, clock, image, { signal, onAcknowledged });
       report({ type: 'stepDone' });
       await commitImage(unit.link, clock, image);
+      // Reconnecting at once could find the unit still on its old image.
+      await sleep(clock, RESTART_GRACE_MS);
       // A phone takes many seconds to notice that a restarting unit has gone.
       await unit.link.close();
     } finally {
@@ -80,7 +90,7 @@ export async function runUpdate(release: FirmwareRelease, ports: UpdatePorts) {
     report({ type: 'stepDone' });
 
     await install(unit, image);
-    const returned = await awaitUnit(REBOOT_WAIT_MS);
+    const returned = await awaitUnit({ ms: REBOOT_WAIT_MS, except: unit });
     if (!returned) throw new FirmwareError('noReturn');
     report({ type: 'stepDone' });
 
@@ -90,7 +100,7 @@ export async function runUpdate(release: FirmwareRelease, ports: UpdatePorts) {
     }
     report({ type: 'stepDone' });
   } catch (error) {
-    report({ type: 'failed', error: error instanceof FirmwareError ? error.failure : 'stalled' });
+    report({ type: 'failed', error: failureOf(error) });
   }
   return job;
 }

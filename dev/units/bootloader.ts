@@ -12,6 +12,9 @@ import {
 } from '@sunberth/core/firmware/messages';
 import type { BulkHandler, BulkPort } from './simulatedUnit';
 
+/** Long enough for the answer to Commit to get out. */
+const RESTART_AFTER_MS = 300;
+
 interface Board {
   model: string;
   clock: Clock;
@@ -113,12 +116,14 @@ export function createBootloader({ model, clock, restart }: Board): Bootloader {
       const image = slot.bytes.subarray(0, slot.held);
       const hash = createHash('sha256').update(image).digest();
       const label = hash.equals(Buffer.concat([slot.hashStart, hashEnd])) && readImageLabel(image);
-      slot = emptySlot(0, Buffer.alloc(0));
-      if (!label || !isImageIntact(image)) return reply(tag, 'rejected');
-      if (label.model !== model) return reply(tag, 'wrongModel');
+      const whole = label && isImageIntact(image);
+      if (!whole || label.model !== model) {
+        slot = emptySlot(0, Buffer.alloc(0));
+        return reply(tag, whole ? 'wrongModel' : 'rejected');
+      }
       installed = new Uint8Array(image);
       if (!conditions.loseCommitReply) reply(tag, 'ok');
-      restart(label.version);
+      clock.after(RESTART_AFTER_MS, () => restart(label.version));
     }
 
     return (bytes: Uint8Array) => {
