@@ -1,5 +1,4 @@
-import { Page } from '../components/ui/Page';
+import { Firmware } from '../components/Firmware/Firmware';
+import { withDevice } from '../navigation/withDevice';
 
-export function FirmwareScreen() {
-  return <Page />;
-}
+export const FirmwareScreen = withDevice(Firmware);

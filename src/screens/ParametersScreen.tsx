@@ -1,5 +1,4 @@
-import { Page } from '../components/ui/Page';
+import { Parameters } from '../components/Parameters/Parameters';
+import { withDevice } from '../navigation/withDevice';
 
-export function ParametersScreen() {
-  return <Page />;
-}
+export const ParametersScreen = withDevice(Parameters);

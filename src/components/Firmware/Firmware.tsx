@@ -1,0 +1,81 @@
+import { canCancel, isRunning } from '@sunberth/core/firmware/job';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { useServices } from '../../context/ServicesContext';
+import { useUnit } from '../../hooks/useDevice';
+import type { Device } from '../../services/devices/device';
+import { NeedsBluetooth } from '../Connection/NeedsBluetooth';
+import { ActionButton } from '../ui/ActionButton';
+import { Page } from '../ui/Page';
+import { SafetyNote } from '../ui/SafetyNote';
+import { Section } from '../ui/Section';
+import { CheckStatus } from './CheckStatus';
+import { DownloadAhead } from './DownloadAhead';
+import { JobOutcome } from './JobOutcome';
+import { UpdateSteps } from './UpdateSteps';
+import { useAvailableUpdate } from './useAvailableUpdate';
+import { useJob } from './useJob';
+import { VersionCard } from './VersionCard';
+
+export function Firmware({ device }: { device: Device }) {
+  const { t } = useTranslation(['firmware', 'common']);
+  const { firmware } = useServices();
+  const known = useStore(firmware.releases.store, (models) => models[device.model]) ?? {};
+  const release = useAvailableUpdate(device);
+  const connected = useUnit(device.id) !== undefined;
+  const job = useJob(device);
+  const running = isRunning(job);
+  const failed = job?.state === 'failed';
+  const newest = known.answer?.release;
+  const described = release ?? (newest?.version === device.firmwareVersion ? newest : undefined);
+  // A finished job gives way to the next release.
+  const shownJob = job?.state === 'done' && release ? undefined : job;
+
+  return (
+    <Page>
+      <SafetyNote />
+      <VersionCard
+        installed={device.firmwareVersion}
+        available={release?.version}
+        notes={described?.notes}
+      />
+      {release || running || job?.state === 'done' ? (
+        <Section
+          icon="update"
+          title={t('heading')}
+          caption={release || running ? t('keepOpen') : undefined}
+        >
+          {shownJob && <JobOutcome job={shownJob} />}
+          <UpdateSteps job={shownJob} />
+        </Section>
+      ) : (
+        <CheckStatus device={device} known={known} />
+      )}
+      {job && canCancel(job) && (
+        <ActionButton
+          kind="outlined"
+          label={t('common:action.cancel')}
+          onPress={() => firmware.cancel(device.id)}
+        />
+      )}
+      {release && !running && (
+        <>
+          {connected || failed ? (
+            <ActionButton
+              label={t(failed ? 'retry' : 'update')}
+              disabled={known.aheadBytes !== undefined}
+              onPress={() => void firmware.update(device.id, release)}
+            />
+          ) : (
+            <NeedsBluetooth
+              device={device}
+              title={t('needsBluetooth.title')}
+              text={t('needsBluetooth.text')}
+            />
+          )}
+          <DownloadAhead release={release} known={known} />
+        </>
+      )}
+    </Page>
+  );
+}
