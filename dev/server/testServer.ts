@@ -11,6 +11,7 @@ export const serverEnvironment = (databaseUrl: string, smtpUrl: string) => ({
   SMTP_URL: smtpUrl,
   TOKEN_SECRET: TEST_TOKEN_SECRET,
   MAIL_FROM: 'Sunberth <no-reply@example.com>',
+  HOST: '127.0.0.1',
   PORT: '0',
   LOG_LEVEL: 'error',
 });
