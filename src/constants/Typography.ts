@@ -28,7 +28,7 @@ export const Typography = {
   caption: type(Fonts.regular, 13, 18),
   captionStrong: type(Fonts.medium, 13, 18),
   small: type(Fonts.medium, 12, 16),
-  figureHero: figure(36, 44),
+  figureHero: figure(34, 42),
   figureLarge: figure(22, 28),
   figure: figure(17, 24),
 };

@@ -10,6 +10,7 @@ import { countsCharge } from '../../services/rigs/tonightService';
 import { AlarmBanner } from '../Alarms/AlarmBanner';
 import { ConnectionStrip } from '../Connection/ConnectionStrip';
 import { OfflineCause } from '../Connection/OfflineCause';
+import { UpdateNotice } from '../Firmware/UpdateNotice';
 import { SwitchTiles } from '../Switches/SwitchTiles';
 import { TonightRow } from '../Tonight/TonightRow';
 import { Columns } from '../ui/Columns';
@@ -40,6 +41,7 @@ function Readings({ device, layout }: { device: Device; layout: DashboardLayout 
       }
       second={
         <>
+          <UpdateNotice device={device} />
           <FeatureTiles device={device} />
           <RowGroup>{countsCharge(device) && <TonightRow deviceId={device.id} />}</RowGroup>
           <Details device={device} keys={VALUE_KEYS.filter((key) => !placed.includes(key))} />

@@ -19,7 +19,7 @@ export function FlowDiagram({ values, stale }: Props) {
   const isDrawn = (flow: Flow) =>
     flow in values && (values[flow] !== 0 || flow === 'solarW' || flow === 'loadW');
   const nodes = (...flows: Flow[]) => (
-    <View style={styles.side}>
+    <View style={flows.some(isDrawn) ? styles.side : styles.margin}>
       {flows.filter(isDrawn).map((flow) => (
         <FlowNode key={flow} flow={flow} watts={values[flow]} stale={stale} />
       ))}
@@ -36,5 +36,6 @@ export function FlowDiagram({ values, stale }: Props) {
 
 const styles = StyleSheet.create({
   diagram: { flexDirection: 'row', alignItems: 'center', gap: 2, marginHorizontal: -10 },
+  margin: { flex: 0.45 },
   side: { flex: 1, gap: 10 },
 });

@@ -2,6 +2,7 @@ import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Tone } from '../../constants/Colors';
 import { Layout } from '../../constants/Layout';
+import { useLayout } from '../../hooks/useLayout';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
@@ -23,6 +24,8 @@ interface Props extends Omit<ComponentProps<typeof Touchable>, 'children'> {
 export function Row(props: Props) {
   const { label, labelTone, caption, captionTone = 'muted', leading, children, ...rest } = props;
   const { chevron = true, style, ...touch } = rest;
+  const { cramped } = useLayout();
+  const rowStyle = [styles.row, cramped && styles.cramped, style];
   const content = (
     <>
       {leading}
@@ -43,11 +46,11 @@ export function Row(props: Props) {
       </View>
     </>
   );
-  if (!touch.onPress) return <View style={[styles.row, style]}>{content}</View>;
+  if (!touch.onPress) return <View style={rowStyle}>{content}</View>;
   return (
-    <Touchable style={[styles.row, style]} {...touch}>
+    <Touchable style={rowStyle} {...touch}>
       {content}
-      {chevron && <Icon name="chevron-right" tone="muted" />}
+      {chevron && !(cramped && children) && <Icon name="chevron-right" tone="muted" />}
     </Touchable>
   );
 }
@@ -61,6 +64,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: 10,
   },
+  cramped: { gap: 8, paddingHorizontal: 12 },
   // A control that leaves the words too little room drops under them.
   body: {
     flex: 1,
@@ -68,7 +72,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'flex-end',
-    columnGap: Layout.gap,
+    columnGap: 8,
     rowGap: 6,
   },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: 100, gap: 1 },

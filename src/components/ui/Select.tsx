@@ -71,19 +71,20 @@ export function Select<Value>(props: Props<Value>) {
       disable={disabled}
       onChange={choose}
       autoScroll={false}
+      maxHeight={7.5 * Layout.touchTarget}
       renderLeftIcon={renderButton}
       renderRightIcon={() => null}
       renderItem={renderItem}
       style={styles.select}
       placeholderStyle={styles.hidden}
       selectedTextStyle={styles.hidden}
-      containerStyle={[styles.list, { backgroundColor: colors.card, borderColor: colors.line }]}
+      containerStyle={[styles.list, { backgroundColor: colors.card, borderColor: colors.muted }]}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  select: { minWidth: 160, maxWidth: '100%' },
+  select: { minWidth: 156, maxWidth: '100%' },
   line: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -94,6 +95,6 @@ const styles = StyleSheet.create({
   },
   button: { flexGrow: 1, flexShrink: 1, borderWidth: 1, borderRadius: Layout.fieldRadius },
   label: { flexGrow: 1, flexShrink: 1 },
-  list: { borderRadius: Layout.fieldRadius, overflow: 'hidden' },
+  list: { borderWidth: 1, borderRadius: Layout.fieldRadius, overflow: 'hidden' },
   hidden: { display: 'none' },
 });

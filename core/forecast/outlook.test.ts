@@ -1,0 +1,131 @@
+import { TZDate } from '@date-fns/tz';
+import { range } from 'd3-array';
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { BANK_VOLTS, steadyBucket } from '../../dev/forecast/seasons';
+import { DAY, HOUR } from '../clock';
+import { BUCKET_MS } from '../energy/bucket';
+import { toMeter } from './meter';
+import { studyNightAhead } from './nightAhead';
+import { forecastUse } from './nightUse';
+import { judgeNight } from './outlook';
+
+const MIDNIGHT = Date.UTC(2027, 5, 8);
+const NOW = MIDNIGHT + 20 * HOUR;
+/** 25 Wh a point, so a night of 50 W from 20:00 to 06:00 takes 20 points. */
+const bank = { stale: false, capacityAh: 200, batteryV: BANK_VOLTS, batteryW: -50, reservePct: 20 };
+
+const record = (nights, powers = () => ({})) =>
+  range(NOW - nights * DAY, NOW, BUCKET_MS).map((at) => {
+    const hour = (at % DAY) / HOUR;
+    const nightsAgo = Math.ceil((NOW - at) / DAY);
+    return steadyBucket(at, {
+      loadW: 50,
+      solarW: hour >= 6 && hour < 18 ? 200 : 0,
+      ...powers(nightsAgo, hour),
+    });
+  });
+const studyOf = (meters, witnesses = meters, now = NOW) =>
+  studyNightAhead({ meters, witnesses }, new TZDate(now, 'UTC'));
+const study = (buckets) => studyOf([toMeter(buckets)]);
+
+test('the charge at dawn follows from past nights, not from the kettle that is on now', () => {
+  const outlook = judgeNight(study(record(14)), { ...bank, socPct: 68, batteryW: -1500 }, NOW);
+  expect(outlook).toMatchObject({
+    verdict: 'likely',
+    enoughFor: 14,
+    recentNights: 14,
+    saveW: undefined,
+  });
+  expect(outlook.dawn).toEqual({ at: MIDNIGHT + 30 * HOUR, pct: 48, lowPct: 48, highPct: 48 });
+  expect(outlook.withoutSunMs).toBe(DAY);
+  expect(outlook.record).toMatchObject({ mornings: 9, held: 9, typicalMissPct: 0 });
+});
+
+test('saving the watts that it names turns a tight night into a likely one', () => {
+  const night = study(record(20, (ago) => ({ loadW: ago % 5 === 0 ? 70 : 50 })));
+  const tight = judgeNight(night, { ...bank, socPct: 42 }, NOW);
+  expect(tight.verdict).toBe('tight');
+  const withSaving = (watts) =>
+    judgeNight(night, { ...bank, socPct: 42 + (watts * 10) / 25 }, NOW).verdict;
+  expect(withSaving(tight.saveW)).toBe('likely');
+  expect(withSaving(tight.saveW - 2)).toBe('tight');
+  expect(judgeNight(night, { ...bank, socPct: 35 }, NOW).verdict).toBe('unlikely');
+});
+
+test.each([
+  ['on shore power', { shoreW: 30 }],
+  ['on the road', { alternatorW: 30 }],
+])('nights %s are left out', (_, supply) => {
+  expect(study(record(8, (ago) => (ago <= 3 ? supply : {}))).recentWh).toEqual(Array(5).fill(500));
+});
+
+test('a night is left out when only another device of the rig saw the engine', () => {
+  const meter = toMeter(record(6));
+  const charger = toMeter([steadyBucket(NOW - DAY + HOUR, { alternatorW: 400 })]);
+  expect(studyOf([meter], [meter, charger]).recentWh).toHaveLength(5);
+});
+
+test('a night with a long gap is left out, and a short gap does not make a night look thrifty', () => {
+  const without = (ms) =>
+    record(6).filter(({ start }) => start < NOW - DAY || start >= NOW - DAY + ms);
+  expect(study(without(2 * HOUR)).recentWh).toHaveLength(5);
+  expect(study(without(HOUR / 2)).recentWh.at(-1)).toBeCloseTo(500);
+});
+
+test('an evening and a morning reading of each pack make a night', () => {
+  const reading = (start, pct) => {
+    const stat = (mean) => ({ mean, min: mean, max: mean, seconds: 20 });
+    return {
+      start,
+      seconds: 20,
+      wh: {},
+      metrics: { socPct: stat(pct), batteryV: stat(BANK_VOLTS) },
+    };
+  };
+  const glances = range(-5, 0).flatMap((day) => [
+    reading(NOW + day * DAY, 90),
+    reading(NOW + day * DAY + 11.5 * HOUR, 70),
+  ]);
+  const night = studyOf([toMeter(glances, 100), toMeter(glances, 200)]);
+  expect(night.until).toBe(MIDNIGHT + 31 * HOUR);
+  expect(night.use.wh).toBeCloseTo(0.2 * 300 * BANK_VOLTS);
+});
+
+test('after midnight the night ends on the same day, when the sun usually takes over', () => {
+  const shaded = record(10, (_, hour) => (hour < 9.5 ? { solarW: 0 } : {}));
+  expect(studyOf([toMeter(shaded)], [], MIDNIGHT + 2 * HOUR).until).toBe(MIDNIGHT + 9.5 * HOUR);
+});
+
+test('four nights give only the time at this load', () => {
+  expect(judgeNight(study(record(4)), { ...bank, socPct: 60 }, NOW)).toEqual({
+    kind: 'learning',
+    nights: 4,
+    socPct: 60,
+    atThisLoadMs: 20 * HOUR,
+  });
+});
+
+test('stale values give nothing, and an unknown capacity is asked for', () => {
+  const night = study(record(14));
+  expect(judgeNight(night, { ...bank, socPct: 60, stale: true }, NOW)).toEqual({ kind: 'stale' });
+  expect(judgeNight(night, { ...bank, socPct: 60, capacityAh: undefined }, NOW)).toEqual({
+    kind: 'needsCapacity',
+  });
+});
+
+test('any past gives an ordered range, in proportion to the size of the home', () => {
+  const wh = fc.integer({ min: 1, max: 20_000 });
+  const evening = { dayWh: fc.option(wh, { nil: undefined }), lastHourWh: fc.nat(2000) };
+  const past = fc.array(fc.record({ usedWh: wh, ...evening }), { minLength: 5, maxLength: 35 });
+  const holds = (nights, tonight) => {
+    const use = forecastUse(nights, tonight);
+    expect([use.lowWh > 0, use.lowWh <= use.wh, use.wh <= use.highWh]).toEqual([true, true, true]);
+    const tenfold = forecastUse(
+      nights.map((night) => ({ ...night, usedWh: 10 * night.usedWh })),
+      tonight,
+    );
+    expect(tenfold.highWh / use.highWh).toBeCloseTo(10);
+  };
+  fc.assert(fc.property(past, fc.record(evening), holds), { seed: 7 });
+});
