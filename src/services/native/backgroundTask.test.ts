@@ -4,9 +4,11 @@ import { backgroundSchedule, defineBackgroundTask } from './backgroundTask';
 
 const mockRegistered = new Map();
 
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
 jest.mock('expo-task-manager/build/ExpoTaskManager', () => ({
   __esModule: true,
   default: Object.assign(new (require('expo-modules-core').EventEmitter)(), {
+    __expo_module_name__: 'ExpoTaskManager',
     EVENT_NAME: 'TaskManager.executeTask',
     isTaskRegisteredAsync: async (name) => mockRegistered.has(name),
   }),

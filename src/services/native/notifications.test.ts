@@ -6,8 +6,10 @@ import { createNotificationTray } from './notifications';
 function mockModule(...functions) {
   const { EventEmitter } = require('expo-modules-core');
   const members = Object.fromEntries(functions.map((name) => [name, jest.fn()]));
-  return { __esModule: true, default: Object.assign(new EventEmitter(), members) };
+  const module = Object.assign(new EventEmitter(), members, { __expo_module_name__: 'mock' });
+  return { __esModule: true, default: module };
 }
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
 jest.mock('expo-notifications/build/NotificationPermissionsModule', () =>
   mockModule('getPermissionsAsync', 'requestPermissionsAsync'),
 );
