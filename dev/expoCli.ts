@@ -13,6 +13,7 @@ export const spawnExpo = (args: string[], stdio: StdioOptions) =>
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
       EXPO_UNSTABLE_HEADLESS: '1',
+      EXPO_NO_TYPESCRIPT_SETUP: '1',
       BROWSER: 'none',
       // Expo watches no files where CI is set.
       CI: undefined,

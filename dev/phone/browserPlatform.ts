@@ -9,10 +9,10 @@ import { createOutboxPush } from '../../src/services/push/outboxPush';
 import { createBrowserTray } from '../push/browserTray';
 import { createFakePush } from '../push/fakePush';
 import { API_PATH } from '../world/messages';
-import { onChange } from '../world/phoneConditions';
 import { browserDownloads } from './browserDownloads';
 import { browserFiles } from './browserFiles';
 import { browserVault } from './browserVault';
+import { phoneSystem } from './phoneSystem';
 import { createSocketRadio } from './socketRadio';
 import type { WorldConnection } from './worldConnection';
 
@@ -32,23 +32,13 @@ function createScreenLock(world: WorldConnection): ScreenLock {
 }
 
 export function createBrowserPlatform(world: WorldConnection): Platform {
-  const { phone } = world;
   const platform: Omit<Platform, 'createPush'> = {
     clock: systemClock,
     build: { serverUrl: location.origin + API_PATH, version },
     radio: createSocketRadio(world),
     storage,
     vault: browserVault,
-    network: {
-      onConnected(listener) {
-        listener(phone.getState().online);
-        return onChange(phone, ({ online }) => online, listener);
-      },
-    },
-    lifecycle: {
-      isForeground: () => phone.getState().foreground,
-      onForeground: (listener) => onChange(phone, ({ foreground }) => foreground, listener),
-    },
+    ...phoneSystem(world.phone),
     systemSettings: {
       open: (page) => Promise.resolve(world.send({ type: 'openedSettings', page })),
     },

@@ -20,7 +20,7 @@ export function createRigUnit(
   id: UnitId,
   model: UnitModel,
   clock: Clock,
-  pastMoments: PastMoment[],
+  pastMoments: PastMoment[] = [],
 ) {
   const device = createOwnUnit({ ...model, clock, firmwareVersion: INSTALLED_FIRMWARE, joinWifi });
   const { state } = device;

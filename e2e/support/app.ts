@@ -34,7 +34,25 @@ export function createApp(page: Page, locale = 'en') {
     row,
     /** Text on the screen in front. The screens under it stay in the page, hidden. */
     shown: (content: string | RegExp) => page.getByText(content).filter({ visible: true }),
+    charge: (percent: number) =>
+      page.getByRole('img', { name: `${text('common:value.socPct')}: ${percent} %` }),
+    /** A value that stands directly before or after its label. */
+    reading: (label: string, value: string) =>
+      page
+        .getByText(label + value, { exact: true })
+        .or(page.getByText(value + label))
+        .filter({ visible: true, has: page.getByText(value, { exact: true }) }),
     back: () => tap('common:action.back'),
+
+    async chooseFromMenu(name: string) {
+      await tap('common:action.more');
+      await page.getByRole('menuitem', { name }).click();
+    },
+
+    async select(label: string, choice: string) {
+      await page.getByRole('button', { name: `${label}:` }).click();
+      await page.getByRole('radio', { name: choice }).click();
+    },
 
     /** From a fresh install to Devices. */
     async openWithoutAccount() {
