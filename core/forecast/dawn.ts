@@ -5,7 +5,6 @@ import { startOfDay } from 'date-fns/startOfDay';
 import { DAY, HOUR } from '../clock';
 import { BUCKET_MS, bucketStart } from '../energy/bucket';
 import { sumOfAll } from '../sumOfAll';
-import { totalsBetween } from './meter';
 import { RECENT_NIGHTS } from './nightUse';
 import type { RigHistory } from './pastNights';
 
@@ -17,17 +16,12 @@ const OFFSETS = range(-3 * HOUR, 6 * HOUR, BUCKET_MS);
 
 function takesOverAt({ meters, witnesses }: RigHistory, at: number) {
   const surplusW = (from: number, to: number) =>
-    sumOfAll(meters, (meter) => totalsBetween(meter, from, to).metrics.batteryW?.mean) ?? NaN;
-  const isOtherSource = () =>
-    witnesses.some((witness) => {
-      const { wh } = totalsBetween(witness, at, at + HOUR);
-      return Boolean(wh.shore || wh.alternator);
-    });
+    sumOfAll(meters, (meter) => meter.batteryW(from, to)) ?? NaN;
   return (
     surplusW(at, at + BUCKET_MS) > 0 &&
     surplusW(at, at + HOUR) > 0 &&
     surplusW(at - HOUR, at) < 0 &&
-    !isOtherSource()
+    witnesses.every((witness) => witness.outsideWh(at, at + HOUR) === 0)
   );
 }
 

@@ -1,51 +1,54 @@
+import { bisectLeft, cumsum } from 'd3-array';
 import { SECOND } from '../clock';
-import {
-  addTotals,
-  BUCKET_MS,
-  emptyTotals,
-  FLOW_METRIC,
-  type Bucket,
-  type Flow,
-  type Totals,
-} from '../energy/bucket';
-
-/** One device's history, for reading stretches of it. Their ends lie on quarter hours. */
-export interface Meter {
-  buckets: Map<number, Bucket>;
-  /** Of the battery whose charge it records. */
-  capacityAh?: number;
-}
+import type { Bucket, Metric } from '../energy/bucket';
 
 const WELL_RECORDED = 0.9;
 
-export const toMeter = (buckets: readonly Bucket[], capacityAh?: number): Meter => ({
-  buckets: new Map(buckets.map((bucket) => [bucket.start, bucket])),
-  capacityAh,
-});
+export type Meter = ReturnType<typeof toMeter>;
 
-export function bucketsBetween(meter: Meter, from: number, to: number): Bucket[] {
-  const found = [];
-  for (let start = from; start < to; start += BUCKET_MS) {
-    const bucket = meter.buckets.get(start);
-    if (bucket) found.push(bucket);
+/**
+ * One device's history, from buckets in order. A forecast reads thousands of stretches, so each is
+ * the difference of two running totals. Their ends lie on quarter hours.
+ */
+export function toMeter(buckets: readonly Bucket[], capacityAh?: number) {
+  const starts = buckets.map(({ start }) => start);
+
+  function totalOf(amount: (bucket: Bucket) => number | undefined) {
+    const running = cumsum(buckets, amount);
+    const before = (at: number) => running[bisectLeft(starts, at) - 1] ?? 0;
+    return (from: number, to: number) => before(to) - before(from);
   }
-  return found;
-}
 
-export function totalsBetween(meter: Meter, from: number, to: number): Totals {
-  const totals = emptyTotals();
-  for (const bucket of bucketsBetween(meter, from, to)) addTotals(totals, bucket);
-  return totals;
-}
+  const secondsOf = (metric: Metric) => totalOf(({ metrics }) => metrics[metric]?.seconds);
 
-/** A flow's energy over a well-recorded stretch, with its small gaps filled at the mean rate. */
-export function energyBetween(meter: Meter, flow: Flow, from: number, to: number) {
-  let wh = 0;
-  let seconds = 0;
-  for (const bucket of bucketsBetween(meter, from, to)) {
-    wh += bucket.wh[flow] ?? 0;
-    seconds += bucket.metrics[FLOW_METRIC[flow]]?.seconds ?? 0;
+  /** Known only for a well-recorded stretch, whose small gaps are filled at its mean rate. */
+  function energyOf(flow: 'load' | 'batteryOut', metric: Metric) {
+    const [energy, seconds] = [totalOf(({ wh }) => wh[flow]), secondsOf(metric)];
+    return (from: number, to: number) => {
+      const share = (seconds(from, to) * SECOND) / (to - from);
+      return share >= WELL_RECORDED ? energy(from, to) / share : undefined;
+    };
   }
-  const share = (seconds * SECOND) / (to - from);
-  return share >= WELL_RECORDED ? wh / share : undefined;
+
+  function meanOf(metric: Metric) {
+    const weighted = totalOf(({ metrics: { [metric]: stat } }) => stat && stat.mean * stat.seconds);
+    const seconds = secondsOf(metric);
+    return (from: number, to: number) => {
+      const recorded = seconds(from, to);
+      return recorded > 0 ? weighted(from, to) / recorded : undefined;
+    };
+  }
+
+  return {
+    /** Of the battery whose charge it records. */
+    capacityAh,
+    loadWh: energyOf('load', 'loadW'),
+    batteryOutWh: energyOf('batteryOut', 'batteryW'),
+    /** From shore power and the engine. */
+    outsideWh: totalOf(({ wh }) => (wh.shore ?? 0) + (wh.alternator ?? 0)),
+    batteryW: meanOf('batteryW'),
+    batteryV: meanOf('batteryV'),
+    buckets: (from: number, to: number) =>
+      buckets.slice(bisectLeft(starts, from), bisectLeft(starts, to)),
+  };
 }

@@ -3,7 +3,6 @@ import { DAY, HOUR } from '../clock';
 import { bucketStart } from '../energy/bucket';
 import { sumOfAll } from '../sumOfAll';
 import { nextDawn } from './dawn';
-import { energyBetween, totalsBetween } from './meter';
 import { forecastUse, RECENT_NIGHTS, scoreForecasts, type Night } from './nightUse';
 import { eveningBefore, meteredUse, pastNights, type RigHistory } from './pastNights';
 
@@ -28,13 +27,11 @@ export function studyNightAhead(history: RigHistory, now: Date) {
     mean(recent, (night) => onNight(night, start, end)),
   );
   const nightVolts = recent.flatMap((night) =>
-    meters.map(
-      (meter) => totalsBetween(meter, night.until - 8 * HOUR, night.until).metrics.batteryV,
-    ),
+    meters.map((meter) => meter.batteryV(night.until - 8 * HOUR, night.until)),
   );
   // By day a battery sees only what the sun leaves over, so its dark hours stand for the whole day.
   const wholeDay = (night: Night) =>
-    sumOfAll(meters, (meter) => energyBetween(meter, 'load', night.until - DAY, night.until)) ??
+    sumOfAll(meters, (meter) => meter.loadWh(night.until - DAY, night.until)) ??
     3 * onNight(night, until - 10 * HOUR, until - 2 * HOUR);
 
   return {
@@ -47,7 +44,7 @@ export function studyNightAhead(history: RigHistory, now: Date) {
       at,
       share: (usedBy[step] ?? 0) / (usedBy[steps.length - 1] || 1),
     })),
-    volts: mean(nightVolts, (stat) => stat?.mean),
+    volts: mean(nightVolts),
     dayWh: median(recent, wholeDay),
     // Always for a whole night, or the record would flatter itself as dawn comes closer.
     record: scoreForecasts(pastNights(history, until - 10 * HOUR, until)),

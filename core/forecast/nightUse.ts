@@ -1,4 +1,4 @@
-import { mean, median, quantile } from 'd3-array';
+import { mean, median, quantile, sum } from 'd3-array';
 
 /** What was known of one evening when its forecast was due. */
 export interface Evening {
@@ -22,33 +22,35 @@ export interface UseForecast {
 
 export const NIGHTS_NEEDED = 5;
 export const RECENT_NIGHTS = 14;
-/** How much of an unusual day carries into its night. */
-const CARRY_OVER = 1 / 4;
+/** How much of an unusual day is assumed to carry into its night, and how sure that is. */
+const CARRY_OVER = { assumed: 1 / 4, spread: 1 / 4 };
 /** Fewer misses than this cannot mark off a tenth on either side. */
 const MISSES_NEEDED = 9;
 const EARLY_SPREAD = 1.3;
 
 /** Follows a change of habit within days, yet is not thrown by one odd night. */
-function usual(amounts: number[]) {
+function usual(nights: Night[], key: keyof Night) {
+  const amounts = nights.map((night) => night[key]).filter((amount) => amount !== undefined);
   return mean([1, 3, RECENT_NIGHTS], (count) => median(amounts.slice(-count))) ?? 0;
 }
 
-function expectedWh(nights: Night[], evening: Evening) {
-  const surprises = (['dayWh', 'lastHourWh'] as const).map((key) => {
-    const normal = usual(nights.flatMap((night) => night[key] ?? []));
-    const today = evening[key];
-    return today === undefined || !normal
-      ? 0
-      : Math.log(Math.min(2, Math.max(0.5, today / normal)));
+/** How unusual the day has been, as the logarithm of a factor between a half and two. */
+function surprise(nights: Night[], evening: Evening) {
+  const factors = (['dayWh', 'lastHourWh'] as const).map((key) => {
+    const [today, normal] = [evening[key], usual(nights, key)];
+    return today === undefined || !normal ? 1 : Math.min(2, Math.max(0.5, today / normal));
   });
-  return usual(nights.map((night) => night.usedWh)) * Math.exp(CARRY_OVER * (mean(surprises) ?? 0));
+  return mean(factors, Math.log) ?? 0;
 }
 
-/** Each night's use as a multiple of what the nights before it would have forecast. */
-const pastMisses = (nights: Night[]) =>
-  nights
-    .slice(1)
-    .map((night, index) => night.usedWh / expectedWh(nights.slice(0, index + 1), night));
+/** The slope of past nights' excess over their days' surprise, held near the assumed one until they show otherwise. */
+function carryOver(past: { surprise: number; excess: number }[]) {
+  const doubt = (mean(past, ({ excess }) => excess ** 2) || 1) / CARRY_OVER.spread ** 2;
+  const slope =
+    (sum(past, (night) => night.surprise * night.excess) + doubt * CARRY_OVER.assumed) /
+    (sum(past, (night) => night.surprise ** 2) + doubt);
+  return Math.min(1, Math.max(0, slope));
+}
 
 function withRange(wh: number, misses: number[]): UseForecast {
   const known =
@@ -62,29 +64,46 @@ function withRange(wh: number, misses: number[]): UseForecast {
   };
 }
 
-/** Tonight's use from the nights before it, oldest first. */
-export function forecastUse(nights: Night[], evening: Evening): UseForecast | undefined {
-  if (nights.length < NIGHTS_NEEDED) return undefined;
-  return withRange(expectedWh(nights, evening), pastMisses(nights));
+/** Goes through the nights in order, forecasting each from those before it alone. */
+function replay(nights: Night[]) {
+  const past: { surprise: number; excess: number; usedWh: number; use: UseForecast }[] = [];
+
+  function foresee(before: Night[], evening: Evening) {
+    const signs = { usualWh: usual(before, 'usedWh'), surprise: surprise(before, evening) };
+    const wh = signs.usualWh * Math.exp(carryOver(past) * signs.surprise);
+    return {
+      ...signs,
+      use: withRange(
+        wh,
+        past.map(({ usedWh, use }) => usedWh / use.wh),
+      ),
+    };
+  }
+
+  for (const [index, night] of nights.entries()) {
+    if (index === 0) continue;
+    const foreseen = foresee(nights.slice(0, index), night);
+    past.push({
+      ...foreseen,
+      usedWh: night.usedWh,
+      excess: Math.log(night.usedWh / foreseen.usualWh),
+    });
+  }
+  return { past, foresee };
 }
 
-/** How the recent nights were forecast, each from the nights before it alone. */
+/** Tonight's use from the nights before it, oldest first. */
+export function forecastUse(nights: Night[], evening: Evening): UseForecast | undefined {
+  return nights.length < NIGHTS_NEEDED ? undefined : replay(nights).foresee(nights, evening).use;
+}
+
 export function scoreForecasts(nights: Night[]) {
-  const misses = pastMisses(nights);
-  const scores = nights
-    .map((night, index) => {
-      const forecast = withRange(
-        expectedWh(nights.slice(0, index), night),
-        misses.slice(0, index - 1),
-      );
-      const held = night.usedWh >= forecast.lowWh && night.usedWh <= forecast.highWh;
-      return { held, missWh: Math.abs(night.usedWh - forecast.wh) };
-    })
-    .slice(NIGHTS_NEEDED)
+  const scored = replay(nights)
+    .past.slice(NIGHTS_NEEDED - 1)
     .slice(-RECENT_NIGHTS);
   return {
-    mornings: scores.length,
-    held: scores.filter((score) => score.held).length,
-    typicalMissWh: median(scores, (score) => score.missWh) ?? 0,
+    mornings: scored.length,
+    held: scored.filter(({ usedWh, use }) => usedWh >= use.lowWh && usedWh <= use.highWh).length,
+    typicalMissWh: median(scored, ({ usedWh, use }) => Math.abs(usedWh - use.wh)) ?? 0,
   };
 }

@@ -1,7 +1,7 @@
 import { least, sum } from 'd3-array';
 import { DAY, HOUR } from '../clock';
 import { sumOfAll } from '../sumOfAll';
-import { bucketsBetween, energyBetween, totalsBetween, type Meter } from './meter';
+import type { Meter } from './meter';
 import type { Evening, Night } from './nightUse';
 
 export interface RigHistory {
@@ -19,11 +19,13 @@ const OUTSIDE_WH = 20;
 /** The use implied by the fall in charge between an evening and a morning reading. */
 function impliedUse(meter: Meter, from: number, until: number) {
   const readingNearest = (at: number, first: number, last: number) => {
-    const readings = bucketsBetween(meter, first, last).flatMap(({ start, metrics }) =>
-      metrics.socPct && metrics.batteryV
-        ? { at: start, pct: metrics.socPct.mean, volts: metrics.batteryV.mean }
-        : [],
-    );
+    const readings = meter
+      .buckets(first, last)
+      .flatMap(({ start, metrics }) =>
+        metrics.socPct && metrics.batteryV
+          ? { at: start, pct: metrics.socPct.mean, volts: metrics.batteryV.mean }
+          : [],
+      );
     return least(readings, (reading) => Math.abs(reading.at - at));
   };
   const evening = readingNearest(from, until - 13 * HOUR, until - 5 * HOUR);
@@ -36,23 +38,21 @@ function impliedUse(meter: Meter, from: number, until: number) {
 
 /** What left the battery. The load stands in where the battery's own flow is not metered. */
 export const meteredUse = (meter: Meter, from: number, until: number) =>
-  energyBetween(meter, 'batteryOut', from, until) ?? energyBetween(meter, 'load', from, until);
+  meter.batteryOutWh(from, until) ?? meter.loadWh(from, until);
 
 function hadOutsidePower({ meters, witnesses }: RigHistory, until: number) {
-  const seen = witnesses.some((witness) => {
-    const { wh } = totalsBetween(witness, until - 12 * HOUR, until);
-    return (wh.shore ?? 0) + (wh.alternator ?? 0) > OUTSIDE_WH;
-  });
+  const seen = witnesses.some(
+    (witness) => witness.outsideWh(until - 12 * HOUR, until) > OUTSIDE_WH,
+  );
   // A battery cannot tell its sources apart, but one that did not drain in the dark had one.
   const inTheDark = meters.flatMap(
-    (meter) => totalsBetween(meter, until - 8 * HOUR, until - 2 * HOUR).metrics.batteryW ?? [],
+    (meter) => meter.batteryW(until - 8 * HOUR, until - 2 * HOUR) ?? [],
   );
-  return seen || (inTheDark.length > 0 && sum(inTheDark, ({ mean }) => mean) >= 0);
+  return seen || (inTheDark.length > 0 && sum(inTheDark) >= 0);
 }
 
 export function eveningBefore({ meters }: RigHistory, from: number, until: number): Evening {
-  const loadSince = (start: number) =>
-    sumOfAll(meters, (meter) => energyBetween(meter, 'load', start, from));
+  const loadSince = (start: number) => sumOfAll(meters, (meter) => meter.loadWh(start, from));
   return { dayWh: loadSince(until - DAY), lastHourWh: loadSince(from - HOUR) };
 }
 

@@ -3,7 +3,7 @@ import { randomLcg } from 'd3-random';
 import { expect, test } from 'vitest';
 import { BANK_VOLTS, simulateSeason } from '../../dev/forecast/seasons';
 import { HOUR } from '../clock';
-import { energyBetween, toMeter } from './meter';
+import { toMeter } from './meter';
 import { studyNightAhead } from './nightAhead';
 import { judgeNight } from './outlook';
 
@@ -25,7 +25,7 @@ function closeCalls(seed) {
       { ...bank, socPct: bank.reservePct + spareWh / whPerPct },
       now,
     );
-    const usedWh = energyBetween(meter, 'batteryOut', now, night.until);
+    const usedWh = meter.batteryOutWh(now, night.until);
     return { likely: verdict === 'likely', lasted: usedWh <= spareWh };
   });
 }

@@ -1,7 +1,7 @@
 import { tz } from '@date-fns/tz';
 import { HOUR, MINUTE } from '@sunberth/core/clock';
 import { rollUp } from '@sunberth/core/energy/recorder';
-import { energyBetween, toMeter } from '@sunberth/core/forecast/meter';
+import { toMeter } from '@sunberth/core/forecast/meter';
 import { forecastUse } from '@sunberth/core/forecast/nightUse';
 import { eveningBefore, pastNights } from '@sunberth/core/forecast/pastNights';
 import { program } from 'commander';
@@ -52,7 +52,7 @@ function backtest(file: string, { zone }: { zone: string }) {
       );
 
       const latest = bisectRight(times, from) - 1;
-      const actual = energyBetween(meter, 'load', from, until);
+      const actual = meter.loadWh(from, until);
       const nightGaps = gaps.slice(latest, bisectLeft(times, until));
       if (actual === undefined || until > end || Math.max(...nightGaps) > LONGEST_SCORED_GAP_MS)
         continue;
