@@ -14,13 +14,17 @@ export const CLOCK_TOLERANCE_MS = MINUTE;
 
 const MAX_FAULTS = 64;
 
+/** Stands in for `z.record`, whose copy of each sample costs as much as parsing its JSON. */
+const isObject = (value: unknown): value is Record<string, unknown> =>
+  typeof value === 'object' && value !== null && !Array.isArray(value);
+
 const reportedSampleSchema = sampleSchema.extend({
   at: z.int(),
   /**
    * The server keeps each plausible number under a name that it knows and drops the rest, so
    * neither a failed sensor nor newer firmware costs the other readings.
    */
-  values: z.record(z.string(), z.unknown()),
+  values: z.unknown().refine(isObject, 'Must be an object').meta({ type: 'object' }),
   faults: z.array(z.uint32()).max(MAX_FAULTS).optional(),
 });
 

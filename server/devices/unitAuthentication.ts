@@ -1,8 +1,8 @@
 import { MINUTE } from '@sunberth/core/clock';
 import { LRUCache } from 'lru-cache';
+import { hash } from 'node:crypto';
 import type { Pool } from 'pg';
 import { createBatcher } from '../database/batcher';
-import { hashUnitSecret } from './registry';
 
 export interface Binding {
   deviceId: number;
@@ -23,6 +23,9 @@ export interface CallingUnit {
 interface UnitRow extends Omit<CallingUnit, 'refreshBinding'> {
   hash: string;
 }
+
+/** The registry's hash as text, which spares each request a buffer. */
+const digestOf = (secret: string) => hash('sha256', secret, 'base64');
 
 /** A unit's bearer token is its secret. */
 export function createUnitFinder(db: Pool) {
@@ -57,7 +60,7 @@ export function createUnitFinder(db: Pool) {
   }
 
   return (secret: string) => {
-    const hash = hashUnitSecret(secret).toString('base64');
+    const hash = digestOf(secret);
     return known.get(hash) ?? load(hash);
   };
 }

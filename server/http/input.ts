@@ -15,7 +15,8 @@ function refuseUnsafe(value: unknown, depth: number): void {
     if (depth >= MAX_DEPTH) {
       throw new ApiError('invalid_request', `The body is nested over ${MAX_DEPTH} levels deep.`);
     }
-    for (const child of Object.values(value)) refuseUnsafe(child, depth + 1);
+    if (Array.isArray(value)) for (const child of value) refuseUnsafe(child, depth + 1);
+    else for (const key in value) refuseUnsafe(value[key as keyof object], depth + 1);
   }
 }
 

@@ -7,14 +7,16 @@ import type { StoredSample } from './sampleCodec';
 const KNOWN_KEYS = new Set<string>(VALUE_KEYS);
 const isValueKey = (key: string): key is ValueKey => KNOWN_KEYS.has(key);
 
+const isReading = (key: string, value: unknown) =>
+  typeof value === 'number' && isValueKey(key) && isPlausible(key, value);
+
+/** Copies only when there is something to drop. */
 function plausibleValues(reported: Record<string, unknown>): Values {
-  const values: Values = {};
   for (const key in reported) {
-    const value = reported[key];
-    if (typeof value === 'number' && isValueKey(key) && isPlausible(key, value))
-      values[key] = value;
+    if (isReading(key, reported[key])) continue;
+    return Object.fromEntries(Object.entries(reported).filter((entry) => isReading(...entry)));
   }
-  return values;
+  return reported;
 }
 
 function refuseClock(cause: string, serverTime: number): never {
