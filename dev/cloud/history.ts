@@ -8,12 +8,18 @@ import { DAY } from '@sunberth/core/clock';
 import { answerHistory } from '@sunberth/core/energy/answers';
 import { packBuckets } from '@sunberth/core/energy/packing';
 import { groupBuckets } from '@sunberth/core/energy/periods';
-import { rollUp } from '@sunberth/core/energy/recorder';
+import { LONGEST_GAP_MS, rollUp } from '@sunberth/core/energy/recorder';
 import { findCalendar } from '../../server/history/calendar';
 import type { Memory } from './memory';
 
-export function mountHistory({ serve, clock, devices }: Memory): void {
+export function mountHistory({
+  serve,
+  clock,
+  devices,
+}: Pick<Memory, 'serve' | 'clock' | 'devices'>): void {
   const samplesOf = (id: string) => devices.get(id)?.samples ?? [];
+  const samplesAround = (id: string, from: number, to: number) =>
+    samplesOf(id).filter(({ at }) => at >= from - LONGEST_GAP_MS && at <= to + LONGEST_GAP_MS);
 
   serve(getHistory, ({ params: { id }, query }) => {
     const calendar = findCalendar(query, clock.now());
@@ -26,15 +32,13 @@ export function mountHistory({ serve, clock, devices }: Memory): void {
   });
 
   serve(getHistoryBuckets, ({ params: { id }, query: { from, to } }) => ({
-    packed: packBuckets(rollUp(samplesOf(id), from, to)),
+    packed: packBuckets(rollUp(samplesAround(id, from, to), from, to)),
   }));
 
   serve(getHistoryStamps, ({ params: { id }, query: { from } }) => {
     const buckets = rollUp(samplesOf(id));
     const days = new Set(buckets.map(({ start }) => start - (start % DAY)));
-    // A day's buckets depend on no sample that is more than two days away.
-    const stampOf = (start: number) =>
-      samplesOf(id).filter(({ at }) => Math.abs(at - start) <= 2 * DAY).length;
+    const stampOf = (start: number) => samplesAround(id, start, start + DAY).length;
     return {
       oldest: buckets[0]?.start ?? null,
       days: [...days].flatMap((start) => (start >= from ? { start, stamp: stampOf(start) } : [])),

@@ -6,7 +6,7 @@ import type { Device } from '../devices/device';
 import type { Row, RowKind, Shelves } from './shelves';
 
 /** For all devices together. Android gives the whole app 6 MB. */
-const BUDGET_BYTES: Record<RowKind, number> = { quarters: 2_700_000, totals: 1_000_000 };
+const BUDGET_BYTES: Record<RowKind, number> = { quarters: 2_850_000, totals: 900_000 };
 /** With this, a phone that is far from its budget need not read its rows to know. */
 const LARGEST_ROW_BYTES = 16_000;
 

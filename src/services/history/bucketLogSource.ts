@@ -1,14 +1,15 @@
-import type { Bucket } from '@sunberth/core/energy/bucket';
+import { DAY } from '@sunberth/core/clock';
+import { BUCKET_MS, type Bucket } from '@sunberth/core/energy/bucket';
 import { speaksOurProtocol } from '@sunberth/core/link/unit';
 import { readBucketLog } from '@sunberth/core/protocol/bucketLog';
 import { z } from 'zod';
-import type { BaseServices } from '../baseServices';
 import type { Device } from '../devices/device';
 import type { Archive } from './archive';
 import { bookmarkKey } from './shelves';
-import type { Source } from './source';
+import type { HistoryDependencies, Source } from './source';
 
-const BUCKETS_PER_WRITE = 192;
+const BUCKETS_PER_DAY = DAY / BUCKET_MS;
+const BUCKETS_PER_WRITE = 3 * BUCKETS_PER_DAY;
 
 const FORMAT = {
   version: 1,
@@ -23,7 +24,7 @@ const FORMAT = {
 
 /** The 15-minute log of a unit that speaks our protocol. */
 export function createBucketLogSource(
-  { platform: { clock }, storage, devices }: BaseServices,
+  { platform: { clock }, storage, devices }: HistoryDependencies,
   archive: Archive,
 ): Source {
   const bookmarkOf = (device: Device) => storage.cached(bookmarkKey(device, 'log'), FORMAT);
@@ -43,17 +44,20 @@ export function createBucketLogSource(
 
       for (const [index, stretch] of unread.entries()) {
         let batch: Bucket[] = [];
+        // A phone that is short of room condenses each batch at once, and needs whole days for that.
+        let dayAfter: Bucket[] = [];
         for await (const page of readBucketLog(unit, { ...stretch, signal })) {
           batch.push(...page.buckets);
           onProgress(page.fraction);
           if (batch.length < (page.fraction < 1 ? BUCKETS_PER_WRITE : 1)) continue;
-          await archive.add(device, 'log', batch);
+          await archive.add(device, 'log', [...dayAfter, ...batch]);
           if (signal.aborted) return;
           const starts = batch.map(({ start }) => start);
           mark.newest = Math.max(mark.newest, ...starts);
           mark.unread = [{ ...stretch, until: Math.min(...starts) }, ...unread.slice(index + 1)];
           await bookmark.save(mark);
           onNews();
+          dayAfter = batch.slice(-BUCKETS_PER_DAY);
           batch = [];
         }
       }

@@ -10,11 +10,10 @@ import { unpackBuckets } from '@sunberth/core/energy/packing';
 import { formatISO } from 'date-fns/formatISO';
 import { startOfMonth } from 'date-fns/startOfMonth';
 import { z } from 'zod';
-import type { BaseServices } from '../baseServices';
 import type { Device } from '../devices/device';
 import type { Archive } from './archive';
 import { bookmarkKey } from './shelves';
-import type { Download, Source } from './source';
+import type { Download, HistoryDependencies, Source } from './source';
 
 /** UTC days enough to hold 35 whole days in any zone. */
 const DAYS_IN_DETAIL = 36;
@@ -31,7 +30,10 @@ const FORMAT = {
 };
 
 /** The server's history of a bound device: five weeks of quarter hours, and daily totals before. */
-export function createCloudSource({ platform, storage, cloud }: BaseServices, archive: Archive) {
+export function createCloudSource(
+  { platform, storage, cloud }: HistoryDependencies,
+  archive: Archive,
+) {
   const bookmarkOf = (device: Device) => storage.cached(bookmarkKey(device, 'cloud'), FORMAT);
 
   async function fetchBuckets(id: string, from: number, to: number, signal?: AbortSignal) {
@@ -75,9 +77,11 @@ export function createCloudSource({ platform, storage, cloud }: BaseServices, ar
       const total = changed.length;
       while (changed.length > 0) {
         const starts = changed.map(({ start }) => start);
-        const end = Math.max(...starts) + DAY;
-        const first = Math.min(...starts.filter((start) => start >= end - MAX_BUCKET_DAYS * DAY));
-        await archive.add(device, 'cloud', await fetchBuckets(id, first, end, signal));
+        // Local days reach into the UTC days on both sides, which the phone may have condensed.
+        const end = Math.max(...starts) + 2 * DAY;
+        const first = Math.min(...starts.filter((start) => start > end - MAX_BUCKET_DAYS * DAY));
+        const begin = first < now - DAY ? first - DAY : first;
+        await archive.add(device, 'cloud', await fetchBuckets(id, begin, end, signal));
         if (signal.aborted) return;
         changed = changed.filter(({ start }) => start < first);
         mark.stamps = days.filter((day) => !changed.includes(day));

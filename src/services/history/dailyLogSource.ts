@@ -1,9 +1,8 @@
 import { openDailyLog, type DeviceDay } from '@sunberth/core/profiles/dailyLog';
 import { z } from 'zod';
-import type { BaseServices } from '../baseServices';
 import type { Device } from '../devices/device';
 import { deviceFolder } from './shelves';
-import type { Source } from './source';
+import type { HistoryDependencies, Source } from './source';
 
 const MOST_DAYS = 1100;
 const DAYS_PER_WRITE = 14;
@@ -29,7 +28,11 @@ export interface OwnDays {
 }
 
 /** The daily log of a stock unit. Its days have no dates, so they stay apart from the buckets. */
-export function createDailyLogSource({ platform: { clock }, storage, devices }: BaseServices) {
+export function createDailyLogSource({
+  platform: { clock },
+  storage,
+  devices,
+}: HistoryDependencies) {
   const recordOf = ({ id }: Device) => storage.cached(`${deviceFolder(id)}ownDays`, FORMAT);
 
   const source: Source = {

@@ -1,7 +1,6 @@
 import { HOUR, MINUTE, SECOND, sleep } from '@sunberth/core/clock';
 import type { Bucket } from '@sunberth/core/energy/bucket';
 import { createNanoEvents } from 'nanoevents';
-import type { BaseServices } from '../baseServices';
 import type { Device } from '../devices/device';
 import { createArchive } from './archive';
 import { createBucketLogSource } from './bucketLogSource';
@@ -10,6 +9,7 @@ import { createDailyLogSource } from './dailyLogSource';
 import { createDownloads } from './downloads';
 import { openLiveRecording, type LiveRecording } from './liveRecording';
 import { accountFolder, createShelves, deviceFolder } from './shelves';
+import type { HistoryDependencies } from './source';
 import { createViewWatcher } from './views';
 
 const SAVE_LIVE_EVERY_MS = 5 * MINUTE;
@@ -32,7 +32,7 @@ function createPace(everyMs: number) {
 }
 
 /** Each device's history, from every source and kept on the phone. It loads nothing until asked. */
-export function createHistoryService(services: BaseServices) {
+export function createHistoryService(services: HistoryDependencies) {
   const { platform, storage, devices, cloud, cloudDevices } = services;
   const events = createNanoEvents<{ change: (deviceId: string) => void }>();
   const announce = (deviceId: string) => events.emit('change', deviceId);

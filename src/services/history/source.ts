@@ -1,4 +1,11 @@
+import type { BaseServices } from '../baseServices';
 import type { Device } from '../devices/device';
+
+export interface HistoryDependencies extends Pick<BaseServices, 'storage' | 'devices'> {
+  platform: Pick<BaseServices['platform'], 'clock' | 'lifecycle'>;
+  cloud: Pick<BaseServices['cloud'], 'store' | 'call' | 'serverNow'>;
+  cloudDevices: Pick<BaseServices['cloudDevices'], 'store'>;
+}
 
 export interface Download {
   device: Device;
