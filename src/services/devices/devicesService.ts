@@ -6,7 +6,7 @@ import { dequal } from 'dequal/lite';
 import { createNanoEvents } from 'nanoevents';
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
-import type { BluetoothService } from '../bluetooth/types';
+import type { BluetoothService, ConnectedUnit } from '../bluetooth/types';
 import type { StorageService } from '../storage/storageService';
 import {
   deviceIdOf,
@@ -58,9 +58,13 @@ export async function createDevicesService(storage: StorageService, bluetooth: B
   const unit = (id: string) => store.getState().units[id];
 
   function commit(devices: Devices) {
+    const radios = knownRadios(devices);
+    const stillHidden = hidden.filter((entry) =>
+      radios.some(({ radioId }) => radioId === entry.radioId),
+    );
     store.setState({ devices });
-    void record.save({ devices: Object.values(devices), hidden });
-    bluetooth.keepConnected(knownRadios(devices));
+    void record.save({ devices: Object.values(devices), hidden: stillHidden });
+    bluetooth.keepConnected(radios);
   }
 
   function put(device: Device) {
@@ -90,10 +94,7 @@ export async function createDevicesService(storage: StorageService, bluetooth: B
   function forget(id: string) {
     const device = get(id);
     if (!device?.radio) return;
-    const radioIds = knownRadios(without(all(), id)).map((radio) => radio.radioId);
-    hidden = [...hidden, { deviceId: id, radioId: device.radio.id }].filter((entry) =>
-      radioIds.includes(entry.radioId),
-    );
+    hidden = [...hidden, { deviceId: id, radioId: device.radio.id }];
     disconnect(id);
     detach(device, 'radio');
   }
@@ -113,16 +114,19 @@ export async function createDevicesService(storage: StorageService, bluetooth: B
     if (devices !== all()) commit(devices);
   }
 
-  bluetooth.events.on('unit', (connected) => {
+  function admit(connected: ConnectedUnit) {
     const id = deviceIdOf(connected);
     if (hidden.some((entry) => entry.deviceId === id)) return;
     put(mergeConnected(all(), connected));
     if (unit(id) === connected.unit) return;
     store.setState(({ units }) => ({ units: { ...units, [id]: connected.unit } }));
     events.emit('connected', id, connected.unit);
-  });
+  }
+
+  bluetooth.events.on('unit', admit);
   bluetooth.events.on('sample', (connected, sample) => {
     const id = deviceIdOf(connected);
+    if (!unit(id)) admit(connected);
     if (unit(id)) events.emit('sample', id, sample);
   });
   bluetooth.events.on('closed', (radioId) => {

@@ -15,6 +15,8 @@ export interface StoredRecord<T> {
   remove(): Promise<boolean>;
 }
 
+type Work = () => Promise<unknown>;
+
 const envelopeSchema = z.object({ version: z.int(), revision: z.int(), data: z.unknown() });
 
 function seal<T>({ version }: Format<T>, revision: number, data: T) {
@@ -37,16 +39,20 @@ export type StorageService = ReturnType<typeof createStorageService>;
 /** Versioned, checked records over the phone's key-value storage. */
 export function createStorageService(storage: KeyValueStorage) {
   const store = createStore(() => ({ failing: false }));
-  const unsaved = new Set<string>();
   const queues = new Map<string, Promise<boolean>>();
+  /** Failed writes of durable records, tried again once another write shows that there is room. */
+  const owed = new Map<string, Work>();
 
   /** Writes to one key run in order, so that an older value never lands last. */
-  function write(key: string, work: () => Promise<unknown>): Promise<boolean> {
+  function write(key: string, work: Work, insist = false): Promise<boolean> {
+    owed.delete(key);
     const settle = (written: boolean) => {
-      if (queues.get(key) === turn) queues.delete(key);
-      if (written) unsaved.delete(key);
-      else unsaved.add(key);
-      store.setState({ failing: unsaved.size > 0 });
+      if (queues.get(key) === turn) {
+        queues.delete(key);
+        if (insist && !written) owed.set(key, work);
+      }
+      store.setState({ failing: !written || owed.size > 0 });
+      if (written) for (const [owedKey, again] of [...owed]) void write(owedKey, again, true);
       return written;
     };
     const turn: Promise<boolean> = Promise.resolve(queues.get(key))
@@ -80,6 +86,17 @@ export function createStorageService(storage: KeyValueStorage) {
     const slots = [key, `${key}.copy`].map((name) => ({ name, revision: 0 }));
     const oldestFirst = () => slots.sort((a, b) => a.revision - b.revision);
     const newestRevision = () => Math.max(...slots.map((slot) => slot.revision));
+
+    async function writeBoth(value: T) {
+      const revision = newestRevision() + 1;
+      const text = seal(format, revision, value);
+      for (const slot of oldestFirst()) {
+        slot.revision = 0;
+        await storage.set(slot.name, text);
+        slot.revision = revision;
+      }
+    }
+
     return {
       async load() {
         await queues.get(key);
@@ -92,16 +109,7 @@ export function createStorageService(storage: KeyValueStorage) {
         );
         return copies.find((copy) => copy?.revision === newestRevision())?.data;
       },
-      save: (value) =>
-        write(key, async () => {
-          const revision = newestRevision() + 1;
-          const text = seal(format, revision, value);
-          for (const slot of oldestFirst()) {
-            slot.revision = 0;
-            await storage.set(slot.name, text);
-            slot.revision = revision;
-          }
-        }),
+      save: (value) => write(key, () => writeBoth(value), true),
       remove: () => write(key, () => Promise.all(slots.map(({ name }) => storage.remove(name)))),
     };
   }
