@@ -1,6 +1,5 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 import { useServices } from '../../context/ServicesContext';
 import type { BluetoothProblem } from '../../services/bluetooth/types';
 import { ProblemCallout } from '../Connection/ProblemCallout';
@@ -13,6 +12,7 @@ import { SkeletonRow } from '../ui/SkeletonRow';
 import { AdvertRow } from './AdvertRow';
 import { ScanBand } from './ScanBand';
 import { useConnectAttempt } from './useConnectAttempt';
+import { useNearby } from './useNearby';
 
 function ScanFailure({ problem, onRetry }: { problem: BluetoothProblem; onRetry: () => void }) {
   const { button, ...message } = useRemedy(problem, onRetry);
@@ -28,7 +28,7 @@ function ScanFailure({ problem, onRetry }: { problem: BluetoothProblem; onRetry:
 export function NearbyDevices() {
   const { t } = useTranslation('devices');
   const { bluetooth } = useServices();
-  const scan = useStore(bluetooth.store, (state) => state.scan);
+  const scan = useNearby();
   const { attempt, connectingId, connect } = useConnectAttempt();
   const startScan = () => bluetooth.startScan();
 
