@@ -1,11 +1,11 @@
 import { listAlarms } from '@sunberth/core/api/alarms';
 import { setNotificationPref, type NotificationPref } from '@sunberth/core/api/notifications';
-import { postReport } from '@sunberth/core/api/reports';
-import { MINUTE, SECOND, systemClock } from '@sunberth/core/clock';
-import { CLOUD_INTERVAL_MS, type Sample } from '@sunberth/core/device';
+import { MINUTE } from '@sunberth/core/clock';
+import type { Sample } from '@sunberth/core/device';
 import { patrol } from '../../server/alarms/patrol';
 import { createTestPhone } from '../push/testPhone';
 import type { Fixtures } from '../server/fixtures';
+import { createSettableClock, reporter } from '../server/reporting';
 import { startTestServer } from '../server/testServer';
 import { samplesAfter, type Reading } from './samples';
 
@@ -17,8 +17,8 @@ interface RigOptions {
 
 /** The real server on a clock that only the test moves. Its timers stay real. */
 export async function startWatchingServer() {
-  const time = { now: Date.UTC(2027, 5, 8, 12) };
-  const clock = { ...systemClock, now: () => time.now };
+  const clock = createSettableClock(Date.UTC(2027, 5, 8, 12));
+  const skip = (ms: number) => clock.set(clock.now() + ms);
   const server = await startTestServer({ clock });
 
   /** An owner with a registered phone, and a unit whose every alarm they want to hear of. */
@@ -32,10 +32,7 @@ export async function startWatchingServer() {
       phone.cloud.call(setNotificationPref, {
         body: { deviceId: unit.id, enabled: true, alarmSeverityMin: 'info', ...changes },
       });
-    const send = (samples: Sample[]) =>
-      unit.call(postReport, {
-        body: { sentAt: time.now, intervalS: CLOUD_INTERVAL_MS / SECOND, samples },
-      });
+    const send = (samples: Sample[]) => reporter(clock)(unit, samples);
     const token = await phone.push.register();
     await setPref(pref);
 
@@ -48,8 +45,8 @@ export async function startWatchingServer() {
       send,
       /** Lets `ms` pass, and reports what the unit measured meanwhile. */
       live(ms: number, reading: Reading = {}) {
-        const samples = samplesAfter(time.now, [ms, reading]);
-        time.now += ms;
+        const samples = samplesAfter(clock.now(), [ms, reading]);
+        skip(ms);
         return send(samples);
       },
       alarms: (query = {}) => phone.cloud.call(listAlarms, { params, query }),
@@ -61,13 +58,13 @@ export async function startWatchingServer() {
     };
   }
 
-  /** Lets time pass with the server on patrol. Moving `time` by hand is downtime. */
+  /** Lets time pass with the server on patrol. To the patrol, `skip` is downtime. */
   async function stayUp(ms: number) {
     for (let passed = 0; passed < ms; passed += MINUTE) {
-      time.now += MINUTE;
+      skip(MINUTE);
       await patrol(server.context);
     }
   }
 
-  return { ...server, time, clock, addRig, stayUp };
+  return { ...server, clock, skip, addRig, stayUp };
 }

@@ -11,13 +11,13 @@ afterAll(() => server.stop());
 
 async function reportingRig(options) {
   const rig = await server.addRig(options);
-  await rig.send([{ at: server.time.now, values: { socPct: 80 } }]);
+  await rig.send([{ at: server.clock.now(), values: { socPct: 80 } }]);
   return rig;
 }
 
 test('a silent unit raises one alarm, and its next report the all-clear', async () => {
   const rig = await reportingRig();
-  const lastHeard = new Date(server.time.now).toISOString();
+  const lastHeard = new Date(server.clock.now()).toISOString();
   await server.stayUp(14 * MINUTE);
   expect(await rig.heard()).toEqual([]);
   await server.stayUp(HOUR);
@@ -33,7 +33,7 @@ test('a silent unit raises one alarm, and its next report the all-clear', async 
 
 test('a unit that only repeats old samples is not taken for healthy', async () => {
   const rig = await server.addRig();
-  const stuck = samplesAfter(server.time.now, [MINUTE, {}]);
+  const stuck = samplesAfter(server.clock.now(), [MINUTE, {}]);
   for (let i = 0; i < 5; i++) {
     await server.stayUp(5 * MINUTE);
     await rig.send(stuck);
@@ -58,7 +58,7 @@ test('an unbound unit’s silence is nobody’s alarm', async () => {
 
 test('the server’s own downtime raises nothing, but does not hide a unit that stays away', async () => {
   const [returning, dead] = [await reportingRig(), await reportingRig()];
-  server.time.now += 3 * HOUR;
+  server.skip(3 * HOUR);
   await server.stayUp(10 * MINUTE);
   await returning.live(MINUTE);
   await server.stayUp(10 * MINUTE);

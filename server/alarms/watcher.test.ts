@@ -45,12 +45,12 @@ test('a report that changes nothing rewrites nothing', async () => {
 test('a backlog lists its old alarms quietly, and tells only of the one that still stands', async () => {
   const rig = await server.addRig();
   const backlog = samplesAfter(
-    server.time.now,
+    server.clock.now(),
     [HOUR, { faults: [303] }],
     [2 * HOUR, { faults: [214] }],
     [3 * HOUR, { socPct: 15 }],
   );
-  server.time.now += 6 * HOUR;
+  server.skip(6 * HOUR);
   for (let from = 0; from < backlog.length; from += 200) {
     await rig.send(backlog.slice(from, from + 200));
     await server.stayUp(MINUTE);
@@ -62,9 +62,9 @@ test('a backlog lists its old alarms quietly, and tells only of the one that sti
 
 test('a backlog that a live report overtook still lists each alarm once, also when repeated', async () => {
   const rig = await server.addRig();
-  const start = server.time.now;
+  const start = server.clock.now();
   const backlog = samplesAfter(start, [HOUR, {}], [2 * HOUR, { socPct: 15 }], [HOUR, {}]);
-  server.time.now += 4 * HOUR;
+  server.skip(4 * HOUR);
   await rig.live(MINUTE);
   for (const from of [0, 240, 240, 0]) await rig.send(backlog.slice(from, from + 240));
   expect(await rig.alarms()).toMatchObject([
@@ -75,16 +75,16 @@ test('a backlog that a live report overtook still lists each alarm once, also wh
 
 test('the rules use the owner’s levels, and an older choice does not replace a newer', async () => {
   const rig = await server.addRig();
-  await choose(rig, 50, server.time.now);
-  expect((await choose(rig, 30, server.time.now - HOUR)).levels.lowPct).toBe(50);
+  await choose(rig, 50, server.clock.now());
+  expect((await choose(rig, 30, server.clock.now() - HOUR)).levels.lowPct).toBe(50);
   await rig.live(MINUTE, { socPct: 45 });
   expect(await rig.heard()).toEqual(['Camper: Battery low']);
 });
 
 test('levels dated in the future do not block later choices', async () => {
   const rig = await server.addRig();
-  await choose(rig, 50, server.time.now + 365 * DAY);
-  expect((await choose(rig, 30, server.time.now)).levels.lowPct).toBe(30);
+  await choose(rig, 50, server.clock.now() + 365 * DAY);
+  expect((await choose(rig, 30, server.clock.now())).levels.lowPct).toBe(30);
 });
 
 test('paging skips none of the alarms that were raised in one instant', async () => {

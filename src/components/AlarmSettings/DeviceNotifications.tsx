@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useNotice } from '../../context/NoticeContext';
 import { useServices } from '../../context/ServicesContext';
 import { PermissionCallout } from '../Notifications/PermissionCallout';
+import { UnconfirmedCallout } from '../Notifications/UnconfirmedCallout';
 import { useChangePref } from '../Notifications/usePref';
 import { ActionButton } from '../ui/ActionButton';
 import { Row } from '../ui/Row';
@@ -74,6 +75,7 @@ export function DeviceNotifications({ pref }: { pref: NotificationPref }) {
           />
         )}
       </RowGroup>
+      {enabled && pref.byMail && <UnconfirmedCallout />}
       {enabled && <TestButton cloudId={pref.deviceId} />}
     </>
   );

@@ -12,6 +12,7 @@ import { RowGroup } from '../ui/RowGroup';
 import { ToggleRow } from '../ui/Toggle';
 import { PermissionCallout } from './PermissionCallout';
 import { PrefsSection } from './PrefsSection';
+import { UnconfirmedCallout } from './UnconfirmedCallout';
 import { useChangePref, usePref } from './usePref';
 
 function DeviceToggle({ device }: { device: Device }) {
@@ -67,6 +68,7 @@ export function NotificationsSection() {
           />
         )}
       </RowGroup>
+      {prefs?.some(({ enabled, byMail }) => enabled && byMail) && <UnconfirmedCallout />}
     </PrefsSection>
   );
 }

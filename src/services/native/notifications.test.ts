@@ -19,6 +19,7 @@ jest.mock('expo-notifications/build/NotificationScheduler', () =>
 jest.mock('expo-notifications/build/NotificationChannelManager', () =>
   mockModule('setNotificationChannelAsync'),
 );
+jest.mock('expo-notifications/build/NotificationChannelGroupManager', () => mockModule());
 jest.mock('expo-notifications/build/NotificationsHandlerModule', () =>
   mockModule('handleNotificationAsync'),
 );
