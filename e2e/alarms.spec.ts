@@ -18,7 +18,7 @@ async function bindWithNotifications({ app, page }, unit) {
   await app.button('Add by Wi‑Fi').click();
   await page.getByRole('textbox').nth(0).fill(unit.serial);
   await page.getByRole('textbox').nth(1).fill('Camper');
-  await page.keyboard.press('Enter');
+  await app.button('Add device').click();
   await app.button('Turn on').click();
   await expect(app.heading('Turn on notifications?')).toBeHidden();
   await unit.reportNow();

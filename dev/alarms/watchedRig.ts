@@ -53,7 +53,7 @@ export async function startWatchingServer() {
       /** The titles of what the phone shows when it next wakes. */
       async heard() {
         await phone.push.collect();
-        return phone.trayState.shown.splice(0).map(({ title }) => title);
+        return phone.system.shown.splice(0).map(({ title }) => title);
       },
     };
   }

@@ -40,7 +40,7 @@ test('each phone gets what came after it registered, until it signs out', async 
   await rig.live(MINUTE, { faults: [101, 214] });
 
   await second.push.collect();
-  expect(second.trayState.shown).toMatchObject([{ title: 'Camper: Too cold to charge' }]);
+  expect(second.system.shown).toMatchObject([{ title: 'Camper: Too cold to charge' }]);
   await second.cloud.signOut();
   await expect
     .poll(() => count('SELECT FROM push_tokens WHERE token = $1', token), PATIENTLY)

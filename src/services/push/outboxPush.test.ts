@@ -12,12 +12,12 @@ test('an open app shows a message once, even if a background wake reads it too',
   const { phone, live } = await server.addRig();
   phone.setForeground(true);
   await live(MINUTE, { faults: [214] });
-  await expect.poll(() => phone.trayState.shown, PATIENTLY).toHaveLength(1);
+  await expect.poll(() => phone.system.shown, PATIENTLY).toHaveLength(1);
 
   await live(MINUTE, { faults: [214, 303] });
   await Promise.all([phone.push.collect(), phone.push.collect()]);
   phone.setForeground(false);
-  expect(phone.trayState.shown).toHaveLength(2);
+  expect(phone.system.shown).toHaveLength(2);
 });
 
 test('a restart neither repeats nor loses a message', async () => {
@@ -26,7 +26,7 @@ test('a restart neither repeats nor loses a message', async () => {
   await heard();
   await live(MINUTE, { faults: [101, 214] });
   await phone.startPush().collect();
-  expect(phone.trayState.shown).toMatchObject([{ title: 'Camper: Too cold to charge' }]);
+  expect(phone.system.shown).toMatchObject([{ title: 'Camper: Too cold to charge' }]);
 });
 
 test('one wake collects more than a page', async () => {
@@ -52,7 +52,7 @@ test('without permission the app still learns of the alarm', async () => {
   const { phone, live, heard } = await server.addRig();
   const listener = vi.fn();
   phone.push.onMessage(listener);
-  phone.trayState.permission = 'blocked';
+  phone.system.permission = 'blocked';
   await live(MINUTE, { faults: [214] });
   expect(await heard()).toEqual([]);
   expect(listener).toHaveBeenCalledOnce();
@@ -71,7 +71,7 @@ test('sign-out clears the tray and the wakes, and the next account starts afresh
   await first.live(MINUTE, { faults: [101, 102, 103] });
   await phone.push.collect();
   await phone.cloud.signOut();
-  expect([phone.trayState.shown, phone.system.wakesWanted]).toEqual([[], false]);
+  expect([phone.system.shown, phone.system.wakesWanted]).toEqual([[], false]);
 
   await phone.cloud.signIn(await server.signIn(next.owner));
   expect(await phone.push.register()).not.toBe(first.token);
