@@ -1,15 +1,16 @@
 import { DefaultTheme, type Theme } from '@react-navigation/native';
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+// Naming MD3DarkTheme would put all of Paper in the bundle, so both schemes recolour this one.
+import { configureFonts, DefaultTheme as base, type MD3Theme } from 'react-native-paper';
 import { Colors } from './Colors';
 import { Fonts } from './Typography';
 
 export type Scheme = keyof typeof Colors;
 
 export function paperTheme(scheme: Scheme): MD3Theme {
-  const base = scheme === 'dark' ? MD3DarkTheme : MD3LightTheme;
   const colors = Colors[scheme];
   return {
     ...base,
+    dark: scheme === 'dark',
     fonts: configureFonts({
       config: { fontFamily: Fonts.regular, fontWeight: '400', letterSpacing: 0 },
     }),
