@@ -39,7 +39,7 @@ export function readDraft(
 }
 
 /** Enough decimals for every step of the setting, and for `raw` if it lies between steps. */
-export function decimalsOf(spec: SettingSpec, raw: number, systemV: number): number {
+function decimalsOf(spec: SettingSpec, raw: number, systemV: number): number {
   const decimals = (count: number) =>
     String(trueValue(spec, count, systemV)).split('.')[1]?.length ?? 0;
   return Math.max(decimals(spec.step), decimals(raw));
@@ -47,7 +47,7 @@ export function decimalsOf(spec: SettingSpec, raw: number, systemV: number): num
 
 /** What a field shows for `raw`. It has no thousands separator, which would be ambiguous. */
 export function writeDraft(spec: SettingSpec, raw: number, systemV: number, separator: string) {
-  if (spec.options) return optionName(spec, raw);
+  if (spec.options) return optionName(spec, raw) ?? '';
   const digits = trueValue(spec, raw, systemV).toFixed(decimalsOf(spec, raw, systemV));
   return digits.replace('.', separator);
 }

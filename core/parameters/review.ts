@@ -73,6 +73,10 @@ const lithiumValues = ({ absorptionV }: RawValues): RawValues => ({
   tempCompensation: 0,
 });
 
+/** For undo, which must not bring back the equalising that a save for lithium turned off. */
+export const withoutEqualising = (values: RawValues): RawValues =>
+  Object.fromEntries(Object.entries(values).filter(([key]) => !(key in lithiumValues({}))));
+
 /** Names the neighbour that is furthest out, so that one correction settles them all. */
 function findOrderProblem(key: SettingKey, values: RawValues, settings: Setting[]) {
   const problems = brokenRules(settings, values).flatMap((rule) => {
@@ -125,8 +129,9 @@ export function reviewDrafts(settings: Setting[], drafts: Drafts, battery: Batte
       const forLithium = !(key in edits) && field.raw !== setting.raw;
       return { ...field, forLithium, problem: check(setting, field.raw, range) };
     }
-    const ownersValue = type.hidden && governed.includes(setting);
-    return ownersValue ? { ...field, warning: check(setting, field.raw, range) } : field;
+    // A preset's values are its maker's choice, but one that overcharges was not loaded at all.
+    const watched = governed.includes(setting) && (type.hidden || key === 'absorptionV');
+    return watched ? { ...field, warning: check(setting, field.raw, range) } : field;
   });
 
   const lacksChemistry = type.hidden && touchesBattery && !chemistry;

@@ -12,7 +12,9 @@ const headerSchema = z.object({ format: z.literal(FORMAT), version: z.int().min(
 const fileSchema = headerSchema.extend({
   model: z.string().trim().max(64),
   systemV: z.number(),
-  settings: z.record(z.string().max(64), z.union([z.number(), z.string().trim().max(64)])),
+  settings: z
+    .record(z.string().max(64), z.union([z.number(), z.string().trim().max(64)]))
+    .refine((settings) => Object.keys(settings).length > 0),
 });
 
 export type FileRefusal =

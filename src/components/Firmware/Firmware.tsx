@@ -31,8 +31,25 @@ export function Firmware({ device }: { device: Device }) {
   // A finished job gives way to the next release.
   const shownJob = job?.state === 'done' && release ? undefined : job;
 
+  const cancel = job && canCancel(job) && (
+    <ActionButton
+      kind="outlined"
+      label={t('common:action.cancel')}
+      onPress={() => firmware.cancel(device.id)}
+    />
+  );
+  // Retry waits for the link itself, which is usually still coming back.
+  const start = release && !running && (connected || failed) && (
+    <ActionButton
+      label={t(failed ? 'retry' : 'update')}
+      disabled={known.aheadBytes !== undefined}
+      onPress={() => void firmware.update(device.id, release)}
+    />
+  );
+  const action = cancel || start;
+
   return (
-    <Page>
+    <Page bottom={action && <BottomBar>{action}</BottomBar>}>
       <SafetyNote />
       <VersionCard
         installed={device.firmwareVersion}
@@ -51,31 +68,14 @@ export function Firmware({ device }: { device: Device }) {
       ) : (
         <CheckStatus device={device} known={known} />
       )}
-      {job && canCancel(job) && (
-        <ActionButton
-          kind="outlined"
-          label={t('common:action.cancel')}
-          onPress={() => firmware.cancel(device.id)}
+      {release && !running && !failed && !connected && (
+        <NeedsBluetooth
+          device={device}
+          title={t('needsBluetooth.title')}
+          text={t('needsBluetooth.text')}
         />
       )}
-      {release && !running && (
-        <>
-          {connected || failed ? (
-            <ActionButton
-              label={t(failed ? 'retry' : 'update')}
-              disabled={known.aheadBytes !== undefined}
-              onPress={() => void firmware.update(device.id, release)}
-            />
-          ) : (
-            <NeedsBluetooth
-              device={device}
-              title={t('needsBluetooth.title')}
-              text={t('needsBluetooth.text')}
-            />
-          )}
-          <DownloadAhead release={release} known={known} />
-        </>
-      )}
+      {release && !running && <DownloadAhead release={release} known={known} />}
     </Page>
   );
 }

@@ -6,10 +6,11 @@ import { Rule } from '../ui/Rule';
 import { SafetyNote } from '../ui/SafetyNote';
 import type { ParameterForm } from './useParameterForm';
 
+type Props = Pick<ParameterForm, 'review' | 'texts'> & { form: ParameterForm };
+
 /** The last look at old and new values before anything is written. */
-export function ChangesDialog({ form }: { form: ParameterForm }) {
+export function ChangesDialog({ form, review, texts }: Props) {
   const { t } = useTranslation('parameters');
-  const { review, texts } = form;
   const saving = form.step.name === 'saving';
   const changes = review.fields.filter(({ setting, raw }) => raw !== setting.raw);
   return (

@@ -10,6 +10,7 @@ import { NeedsBluetooth } from '../Connection/NeedsBluetooth';
 import { ActionButton } from '../ui/ActionButton';
 import { Callout } from '../ui/Callout';
 import { EmptyState } from '../ui/EmptyState';
+import { LeaveGuard } from '../ui/LeaveGuard';
 import { Page } from '../ui/Page';
 import { RowGroup } from '../ui/RowGroup';
 import { SafetyNote } from '../ui/SafetyNote';
@@ -69,6 +70,7 @@ export function Parameters({ device }: { device: Device }) {
       {reading && reading.settings.length > 0 && !reading.systemV && <SystemVoltage form={form} />}
       <SettingGroups form={form} />
       <FormDialogs form={form} />
+      <LeaveGuard unsaved={form.unsaved} />
     </Page>
   );
 }

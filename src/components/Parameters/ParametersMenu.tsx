@@ -8,7 +8,7 @@ export function ParametersMenu({ model, form }: { model: string; form: Parameter
   const { t } = useTranslation('parameters');
   const { parameters } = useServices();
   const notice = useNotice();
-  const { settings, systemV, undo = {} } = form;
+  const { settings, systemV, undo } = form;
   const subject = { model, systemV, settings };
 
   async function applyFile() {

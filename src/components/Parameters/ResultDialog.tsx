@@ -4,17 +4,17 @@ import type { SaveResult } from '../../services/parameters/parametersService';
 import { AppText } from '../ui/AppText';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { Icon } from '../ui/Icon';
-import type { ParameterForm } from './useParameterForm';
+import type { SettingTexts } from './useSettingTexts';
 
-export const isFullySaved = (result: SaveResult) =>
-  typeof result !== 'string' &&
-  result.reading !== undefined &&
-  result.outcomes.every(({ status }) => status === 'saved');
+interface Props {
+  result: SaveResult;
+  texts: SettingTexts;
+  onClose: () => void;
+}
 
 /** Says of each value whether it was saved, and if not, why. */
-export function ResultDialog({ result, form }: { result: SaveResult; form: ParameterForm }) {
+export function ResultDialog({ result, texts, onClose }: Props) {
   const { t } = useTranslation(['parameters', 'common']);
-  const { texts } = form;
   const outcomes = typeof result === 'string' ? [] : result.outcomes;
   const saved = outcomes.filter(({ status }) => status === 'saved').length;
   return (
@@ -23,8 +23,8 @@ export function ResultDialog({ result, form }: { result: SaveResult; form: Param
       text={typeof result === 'string' ? t(`result.${result}`) : undefined}
       confirmLabel={t('common:action.close')}
       cancelLabel={null}
-      onConfirm={form.resume}
-      onCancel={form.resume}
+      onConfirm={onClose}
+      onCancel={onClose}
     >
       {outcomes.map(({ setting, raw, status }) => (
         <View key={setting.key} style={styles.outcome}>

@@ -1,10 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
-import { useColors } from '../../context/ThemeContext';
+import { Keyboard } from 'react-native';
 import { ActionButton } from '../ui/ActionButton';
+import { BottomBar } from '../ui/BottomBar';
 import { Callout } from '../ui/Callout';
-import { usePagePadding } from '../ui/Page';
-import { isFullySaved } from './ResultDialog';
 import type { ParameterForm } from './useParameterForm';
 
 const MOST_NAMED = 3;
@@ -24,16 +22,13 @@ function Status({ form: { step, review, texts } }: { form: ParameterForm }) {
     if (review.lacksChemistry) names.unshift(t('chemistry.label'));
     return <Callout kind="fault" text={t('status.invalid', { names: listed(names) })} />;
   }
-  if (step.name !== 'finished' || !isFullySaved(step.result)) return null;
+  if (step.name !== 'saved') return null;
   if (review.edited) return <Callout kind="warning" text={t('status.presetDiffers')} />;
-  const count = typeof step.result === 'string' ? 0 : step.result.outcomes.length;
-  return <Callout kind="success" text={t('status.saved', { count })} />;
+  return <Callout kind="success" text={t('status.saved', { count: step.count })} />;
 }
 
 export function SaveBar({ form }: { form: ParameterForm }) {
   const { t } = useTranslation();
-  const colors = useColors();
-  const look = { backgroundColor: colors.canvas, borderColor: colors.line };
 
   function submit() {
     Keyboard.dismiss();
@@ -41,13 +36,9 @@ export function SaveBar({ form }: { form: ParameterForm }) {
   }
 
   return (
-    <View style={[usePagePadding(), styles.bar, look]}>
+    <BottomBar>
       <Status form={form} />
       <ActionButton label={t('action.save')} disabled={!form.review.edited} onPress={submit} />
-    </View>
+    </BottomBar>
   );
 }
-
-const styles = StyleSheet.create({
-  bar: { gap: 10, paddingTop: 10, borderTopWidth: 1 },
-});

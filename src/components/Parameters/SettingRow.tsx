@@ -14,7 +14,9 @@ export function SettingRow({ field, form }: { field: FieldReview; form: Paramete
   const label = texts.label(setting);
   const about = t(`setting.${key}.about`);
   const held = texts.value(setting, setting.raw);
-  const draft = form.drafts[key] ?? texts.draft(setting, setting.raw);
+  const typing = step.name === 'editing' && step.typingIn === key;
+  const typed = field.forLithium && !typing ? undefined : form.drafts[key];
+  const draft = typed ?? texts.draft(setting, field.raw);
   const onDevice = field.raw === setting.raw ? undefined : t('onDevice', { value: held });
   const lines = (...parts: (string | false | undefined)[]) => parts.filter(Boolean).join('\n');
 
@@ -37,7 +39,7 @@ export function SettingRow({ field, form }: { field: FieldReview; form: Paramete
           value={draft}
           disabled={!form.editable}
           options={options.map(({ raw }) => ({
-            value: texts.draft(setting, raw) ?? '',
+            value: texts.draft(setting, raw),
             label: texts.value(setting, raw),
           }))}
           onChange={(name) => form.edit(key, name)}
@@ -46,7 +48,6 @@ export function SettingRow({ field, form }: { field: FieldReview; form: Paramete
     );
   }
 
-  const typing = step.name === 'editing' && step.typingIn === key;
   const problem = typing ? undefined : (field.problem ?? field.warning);
   return (
     <NumberRow

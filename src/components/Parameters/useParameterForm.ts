@@ -1,4 +1,5 @@
-import { reviewDrafts } from '@sunberth/core/parameters/review';
+import { isLithium } from '@sunberth/core/parameters/chemistry';
+import { reviewDrafts, withoutEqualising, type Review } from '@sunberth/core/parameters/review';
 import type { FileRefusal } from '@sunberth/core/parameters/settingsFile';
 import { unsavedDrafts } from '@sunberth/core/parameters/unsavedDrafts';
 import type { Drafts, RawValues } from '@sunberth/core/parameters/values';
@@ -8,15 +9,18 @@ import { useStore } from 'zustand';
 import { useServices } from '../../context/ServicesContext';
 import { useUnit } from '../../hooks/useDevice';
 import type { SaveResult } from '../../services/parameters/parametersService';
-import { useSettingTexts } from './useSettingTexts';
+import { useSettingTexts, type SettingTexts } from './useSettingTexts';
 
 type Step =
   /** A field's error waits until the owner has finished typing in it. */
   | { name: 'editing'; typingIn?: SettingKey }
-  | { name: 'invalid' | 'confirming' | 'saving' | 'nothingToChange' }
+  | { name: 'invalid' | 'confirming' | 'nothingToChange' }
   | { name: 'replacing'; values: RawValues }
   | { name: 'fileRefused'; refusal: FileRefusal }
-  | { name: 'finished'; result: SaveResult };
+  /** A save replaces or drops the reading, so its dialogs keep what was confirmed. */
+  | { name: 'saving'; review: Review; texts: SettingTexts }
+  | { name: 'notSaved'; result: SaveResult; texts: SettingTexts }
+  | { name: 'saved'; count: number };
 
 export type ParameterForm = ReturnType<typeof useParameterForm>;
 
@@ -30,7 +34,7 @@ export function useParameterForm(deviceId: string) {
   const [answeredV, answerSystemV] = useState<number>();
   useEffect(() => void parameters.load(deviceId), [parameters, deviceId, unit]);
 
-  const { reading, chemistry } = state;
+  const { reading, chemistry, undo = {} } = state;
   const knownV = reading?.systemV ?? answeredV;
   // Until the system voltage is known there are no settings to show, so 12 converts nothing.
   const settings = reading && knownV ? reading.settings : [];
@@ -51,13 +55,17 @@ export function useParameterForm(deviceId: string) {
 
   async function save() {
     if (!reading || !review.valid) return submit();
-    setStep({ name: 'saving' });
+    setStep({ name: 'saving', review, texts });
     const result = await parameters.save(deviceId, reading, review.target);
-    if (typeof result !== 'string') {
-      const wanted = { ...texts.drafts(settings, review.target), ...drafts };
-      setDrafts(result.reading ? unsavedDrafts(result.reading.settings, wanted, systemV) : wanted);
-    }
-    setStep({ name: 'finished', result });
+    if (typeof result === 'string') return setStep({ name: 'notSaved', result, texts });
+
+    const wanted = { ...drafts, ...texts.drafts(settings, review.target) };
+    setDrafts(result.reading ? unsavedDrafts(result.reading.settings, wanted, systemV) : wanted);
+    setStep(
+      result.outcomes.every(({ status }) => status === 'saved')
+        ? { name: 'saved', count: result.outcomes.length }
+        : { name: 'notSaved', result, texts },
+    );
   }
 
   return {
@@ -72,6 +80,7 @@ export function useParameterForm(deviceId: string) {
     setStep,
     editable: state.freshness === 'fresh' && settings.length > 0,
     unsaved: settings.length > 0 ? review.edited : Object.keys(drafts).length > 0,
+    undo: review.asksChemistry && isLithium(chemistry) ? withoutEqualising(undo) : undo,
     answerSystemV,
     edit: (key: SettingKey, draft: string) => {
       setDrafts((others) => ({ ...others, [key]: draft }));

@@ -1,7 +1,7 @@
-import { decimalsOf, writeDraft } from '@sunberth/core/parameters/field';
+import { writeDraft } from '@sunberth/core/parameters/field';
 import type { FieldReview, Problem } from '@sunberth/core/parameters/review';
 import type { Drafts, RawValues } from '@sunberth/core/parameters/values';
-import { trueValue, type Setting } from '@sunberth/core/profiles/settings';
+import type { Setting } from '@sunberth/core/profiles/settings';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat';
 
@@ -14,28 +14,26 @@ export function useSettingTexts(systemV: number) {
 
   const label = ({ key }: Setting) => t(`setting.${key}.label`);
   const unit = (setting: Setting) => (setting.unit === 'd' ? t('days') : setting.unit);
-  const number = (setting: Setting, raw: number) =>
-    format.number(trueValue(setting, raw, systemV), decimalsOf(setting, raw, systemV));
+  const draft = (setting: Setting, raw: number) =>
+    writeDraft(setting, raw, systemV, format.number(0, 1).charAt(1));
 
   function value(setting: Setting, raw: number) {
-    if (!setting.options) return format.join({ number: number(setting, raw), unit: unit(setting) });
+    if (!setting.options) return format.join({ number: draft(setting, raw), unit: unit(setting) });
     const key = setting.options.find((option) => option.raw === raw)?.key;
     return t(`option.${key ?? ''}`, { defaultValue: t('option.unlisted', { raw }), raw });
   }
-
-  const draft = (setting: Setting, raw: number) =>
-    writeDraft(setting, raw, systemV, format.number(0, 1).charAt(1));
 
   const drafts = (settings: Setting[], values: RawValues): Drafts =>
     Object.fromEntries(
       settings.flatMap((setting) => {
         const raw = values[setting.key];
-        return raw === undefined ? [] : [[setting.key, draft(setting, raw)] as const];
+        const text = raw !== undefined && draft(setting, raw);
+        return text ? [[setting.key, text] as const] : [];
       }),
     );
 
   function limits({ setting, range }: FieldReview) {
-    const [min, max] = [number(setting, range.min), number(setting, range.max)];
+    const [min, max] = [draft(setting, range.min), draft(setting, range.max)];
     return { min, max, unit: unit(setting) };
   }
 
