@@ -6,6 +6,7 @@ import { useUnit } from '../../hooks/useDevice';
 import type { Device } from '../../services/devices/device';
 import { NeedsBluetooth } from '../Connection/NeedsBluetooth';
 import { ActionButton } from '../ui/ActionButton';
+import { BottomBar } from '../ui/BottomBar';
 import { Page } from '../ui/Page';
 import { SafetyNote } from '../ui/SafetyNote';
 import { Section } from '../ui/Section';
