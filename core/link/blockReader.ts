@@ -1,30 +1,37 @@
 import { range, type Registers } from '../profiles/fields';
 import type { PlannedRead } from '../profiles/readPlan';
-import type { Read } from '../protocol/description';
 import { failedWith, ifUnserved, RefusalError } from './errors';
+import type { Read } from './frames';
 import type { UnitIdentity } from './unit';
 
 type Lacks = NonNullable<UnitIdentity['lacks']>;
 
 /** Unknown function, bad address and too many registers. Other refusals can pass. */
 const LASTING_REFUSALS = [1, 2, 3];
+/** A bad signal looks like being ignored, so a suspicion is checked in idle time before it counts. */
+const SILENCES_TO_SUSPECT = 2;
+const SILENCES_TO_CONFIRM = 3;
 
-interface Memory {
-  lacks(): Lacks;
-  remember(lacks: Lacks): void;
+interface BlockReaderOptions {
+  lacks: () => Lacks;
+  remember: (lacks: Lacks) => void;
   /** The unit serves this register whatever its model. */
-  marker(): number;
+  marker: () => number;
+  readWhenIdle: Read;
 }
 
+const keyOf = (register: number, count: number) => `${register}+${count}`;
+
 /** Runs planned reads, and learns which of them a unit does not serve. */
-export function createBlockReader(memory: Memory) {
+export function createBlockReader({ lacks, remember, marker, readWhenIdle }: BlockReaderOptions) {
   /** A read that was answered once is never written off for a later silence. */
   const served = new Set<string>();
+  const suspected = new Set<string>();
 
-  /** The words, or how the unit showed that it lacks them. */
-  async function attempt(read: Read, register: number, count: number) {
-    const key = `${register}+${count}`;
-    for (let silences = 0; silences < 2; silences++) {
+  /** The queue drains between tries, so "ignored" means that the unit answered other reads. */
+  async function attempt(read: Read, register: number, count: number, tries: number) {
+    const key = keyOf(register, count);
+    for (let silences = 0; silences < tries; silences++) {
       try {
         const words = await read(register, count);
         served.add(key);
@@ -36,43 +43,53 @@ export function createBlockReader(memory: Memory) {
         if (!failedWith(error, 'timeout', 'garbled')) throw error;
       }
     }
-    // The queue drained between the two, so the unit was there and answering other reads.
     return 'ignored';
   }
 
-  async function longestServed(read: Read, { register, counts }: PlannedRead): Promise<number[]> {
-    const learnt: Lacks = {};
-    let words: number[] = [];
-    for (const count of counts) {
-      const key = `${register}+${count}`;
-      const essential = count === counts.at(-1) && range(register, count).includes(memory.marker());
-      if (memory.lacks()[key] && !essential) continue;
-      const outcome = await (essential ? read(register, count) : attempt(read, register, count));
-      if (Array.isArray(outcome)) {
-        words = outcome;
-        break;
-      }
-      learnt[key] = outcome;
-    }
-    if (Object.keys(learnt).length > 0) memory.remember({ ...memory.lacks(), ...learnt });
-    return words;
+  async function checkSuspicion(register: number, count: number): Promise<void> {
+    const key = keyOf(register, count);
+    suspected.add(key);
+    const outcome = await attempt(readWhenIdle, register, count, SILENCES_TO_CONFIRM).catch(
+      () => undefined,
+    );
+    suspected.delete(key);
+    if (typeof outcome === 'string') remember({ ...lacks(), [key]: outcome });
+  }
+
+  async function readUnlessLacking(read: Read, register: number, count: number) {
+    const key = keyOf(register, count);
+    if (lacks()[key] || suspected.has(key)) return undefined;
+    const outcome = await attempt(read, register, count, SILENCES_TO_SUSPECT);
+    if (outcome === 'refused') remember({ ...lacks(), [key]: outcome });
+    if (outcome === 'ignored') void checkSuspicion(register, count);
+    return Array.isArray(outcome) ? outcome : undefined;
   }
 
   return {
-    async readInto(registers: Registers, read: Read, planned: PlannedRead): Promise<void> {
-      const words = await longestServed(read, planned);
-      for (const index of range(0, Math.max(...planned.counts))) {
-        registers.set(planned.register + index, words[index] ?? null);
+    /** What is only suspected to be lacking is left unknown. */
+    async readInto(registers: Registers, read: Read, { register, counts }: PlannedRead) {
+      let words: number[] | undefined;
+      for (const count of counts) {
+        const essential = count === counts.at(-1) && range(register, count).includes(marker());
+        words ??= await (essential
+          ? read(register, count)
+          : readUnlessLacking(read, register, count));
+      }
+      const inDoubt = counts.some(
+        (count) => count > (words?.length ?? 0) && !lacks()[keyOf(register, count)],
+      );
+      for (const index of range(0, inDoubt ? (words?.length ?? 0) : Math.max(...counts))) {
+        registers.set(register + index, words?.[index] ?? null);
       }
     },
 
-    /** A bad signal looks like being ignored, so such a read gets one more try a connection. */
-    async retryIgnored(read: Read): Promise<void> {
-      for (const [key, how] of Object.entries(memory.lacks())) {
+    /** Silence is never proof, so an ignored read gets one more try on each connection. */
+    async retryIgnored(): Promise<void> {
+      for (const [key, how] of Object.entries(lacks())) {
         const [register = 0, count = 0] = key.split('+').map(Number);
-        if (how !== 'ignored' || !(await read(register, count).catch(ifUnserved))) continue;
-        const { [key]: _served, ...rest } = memory.lacks();
-        memory.remember(rest);
+        if (how !== 'ignored' || !(await readWhenIdle(register, count).catch(ifUnserved))) continue;
+        const { [key]: _served, ...rest } = lacks();
+        remember(rest);
       }
     },
   };

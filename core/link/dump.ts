@@ -2,11 +2,11 @@ import { z } from 'zod';
 import { range, type Registers } from '../profiles/fields';
 import { otherProfile, profileOf, PROFILES } from '../profiles/profiles';
 import { liveRegisters, settingsRegisters } from '../profiles/readPlan';
-import { readDescription, type Read } from '../protocol/description';
+import { readDescription } from '../protocol/description';
 import { readOwnSettings } from '../protocol/ownSettings';
 import { DESCRIPTION, DESCRIPTION_TEXTS } from '../protocol/registers';
 import { ifUnserved } from './errors';
-import { ANY_ADDRESS } from './frames';
+import { ANY_ADDRESS, type Read } from './frames';
 import { readField } from './identify';
 import { speaksOurProtocol, type Unit } from './unit';
 

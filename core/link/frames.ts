@@ -21,6 +21,8 @@ export interface Reply {
   exception?: number;
 }
 
+export type Read = (register: number, count: number) => Promise<number[]>;
+
 export const readRequest = (address: number, register: number, count: number): Request => ({
   address,
   fn: READ,

@@ -1,9 +1,10 @@
 import { spanOf, type Field } from '../profiles/fields';
 import type { Profile } from '../profiles/profile';
 import { otherProfile, PROFILES } from '../profiles/profiles';
-import { readDescription, type Read } from '../protocol/description';
+import { readDescription } from '../protocol/description';
 import { ownProfile } from '../protocol/ownProfile';
 import { ifUnserved } from './errors';
+import type { Read } from './frames';
 import type { UnitIdentity } from './unit';
 
 interface Candidate {

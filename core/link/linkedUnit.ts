@@ -5,12 +5,11 @@ import { range, type Registers } from '../profiles/fields';
 import { profileOf } from '../profiles/profiles';
 import { liveRegisters, planReads } from '../profiles/readPlan';
 import type { BulkClient } from '../protocol/bulkClient';
-import type { Read } from '../protocol/description';
 import { MAX_SETTINGS, SETTING_VALUES, SWITCH_COMMANDS } from '../protocol/registers';
 import { createBlockReader } from './blockReader';
 import { commandAndReadBack } from './command';
 import { failedWith, RequestError, withRetries, wordsOf } from './errors';
-import { READ, WRITE, type Request } from './frames';
+import { READ, WRITE, type Read, type Request } from './frames';
 import type { Queue, SendOptions } from './queue';
 import type { RadioLink } from './radio';
 import { speaksOurProtocol, type Unit, type UnitIdentity } from './unit';
@@ -54,6 +53,7 @@ export function createLinkedUnit(first: UnitIdentity, context: LinkContext): Lin
     lacks: () => identity.lacks ?? {},
     remember: (lacks) => update({ ...identity, lacks }),
     marker: () => profile.marker,
+    readWhenIdle: (register, count) => reader({ priority: 'idle' })(register, count),
   });
 
   const send = (request: Omit<Request, 'address'>, options: SendOptions) =>
@@ -145,6 +145,6 @@ export function createLinkedUnit(first: UnitIdentity, context: LinkContext): Lin
     unit,
     poll: () => takeSample({ priority: 'poll' }),
     update,
-    retryIgnored: () => blocks.retryIgnored(reader({ priority: 'idle' })),
+    retryIgnored: () => blocks.retryIgnored(),
   };
 }

@@ -44,6 +44,14 @@ describe('the search for units', () => {
       [sampleUnit('controller', { address: 255, registers: { 0x1a: [1] } })],
       ['controller@255'],
     ],
+    [
+      'units that answer different reads at 255',
+      [
+        sampleUnit('hybridInverter', { address: 33, silentWhenUnknown: true }),
+        sampleUnit('controller', { address: 97 }),
+      ],
+      ['controller@97', 'hybridInverter@33'],
+    ],
     ['a unit at an address that no maker uses', [chained('dcdc', 123)], ['dcdc@123']],
     [
       'a battery that ignores unknown reads, at a charger’s address',

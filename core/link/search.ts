@@ -2,11 +2,10 @@ import { range, spanOf } from '../profiles/fields';
 import { controller } from '../profiles/models/controller';
 import type { Profile } from '../profiles/profile';
 import { otherProfile, profileOf, PROFILES } from '../profiles/profiles';
-import type { Read } from '../protocol/description';
 import { ownProfile } from '../protocol/ownProfile';
 import { OWN_ADDRESS } from '../protocol/registers';
 import { ifUnserved, withRetries, wordsOf } from './errors';
-import { ANY_ADDRESS, readRequest } from './frames';
+import { ANY_ADDRESS, readRequest, type Read } from './frames';
 import { identify, readField } from './identify';
 import { REPLY_TIMEOUT_MS, type Queue } from './queue';
 import type { RadioLink } from './radio';
@@ -17,7 +16,8 @@ import { speaksOurProtocol, type UnitIdentity } from './unit';
 const PROBE_TIMEOUT_MS = 500;
 const PROBES_LISTENED_FOR = 8;
 const ALL_ADDRESSES = range(1, 247);
-const OWN_ATTEMPTS = 3;
+/** At an address where a unit is expected. */
+const ATTEMPTS = 3;
 
 /** One table for each distinct signature read, since some units ignore a read that they lack. */
 const PROBE_PROFILES = PROFILES.filter(
@@ -62,6 +62,7 @@ export async function searchUnits({
   onLikelyDone,
 }: SearchOptions): Promise<void> {
   const found = new Map<number, UnitIdentity>();
+  const reported: UnitIdentity[] = [];
   const tried = new Set<string>();
   /** A unit that is reached at 255, and must not count again when its own address turns up. */
   let unplaced: UnitIdentity | undefined;
@@ -96,9 +97,13 @@ export async function searchUnits({
 
   function report(identity: UnitIdentity): void {
     found.set(identity.address, identity);
-    if (isSameModel(identity, unplaced)) unplaced = undefined;
-    else onFound(identity);
+    if (unplaced && [unplaced.profile, otherProfile.id].includes(identity.profile)) {
+      unplaced = undefined;
+      return;
+    }
     if (identity.address === ANY_ADDRESS) unplaced = identity;
+    reported.push(identity);
+    onFound(identity);
   }
 
   async function visit(place: Place, timeoutMs = REPLY_TIMEOUT_MS) {
@@ -129,19 +134,32 @@ export async function searchUnits({
     const isPlaced = () =>
       [...found.values()].some((unit) => unit.address === stated || isSameModel(unit, identity));
 
-    if (stated && ALL_ADDRESSES.includes(stated)) await visit({ address: stated, profile });
-    await sweep(
-      addresses.map((address) => ({ address, profile })),
-      isPlaced,
-    );
-    if (!isPlaced()) report(identity);
+    for (let attempt = 0; attempt < ATTEMPTS; attempt++) {
+      if (stated && ALL_ADDRESSES.includes(stated)) await visit({ address: stated, profile });
+    }
+    const isStranger = identity.profile === otherProfile.id;
+    const places = addresses.map((address) => ({ address, profile }));
+    await sweep(isStranger ? withEveryProbe(addresses) : places, isPlaced);
+    // Several units can also look like one stranger, when each answers other reads.
+    if (isStranger ? found.size === 0 : !isPlaced()) report(identity);
+  }
+
+  /** A burst of interference can outlast every retry, and cost a unit its name or its table. */
+  async function askNamelessAgain(): Promise<void> {
+    for (const unit of reported) {
+      const profile = profileOf(unit);
+      if (profile !== otherProfile && unit.model !== profile.family) continue;
+      const probe = profile === otherProfile ? controller : profile;
+      const there = await examine({ address: unit.address, profile: probe }, REPLY_TIMEOUT_MS);
+      if (there) onFound(there.identity);
+    }
   }
 
   /** A unit of ours is alone behind its radio. The first request after connecting can be lost. */
   async function findOwnUnit(): Promise<void> {
-    for (let attempt = 1; attempt <= OWN_ATTEMPTS && found.size === 0; attempt++) {
+    for (let attempt = 1; attempt <= ATTEMPTS && found.size === 0; attempt++) {
       const there = await examine({ address: OWN_ADDRESS, profile: ownProfile }, REPLY_TIMEOUT_MS);
-      if (there && (speaksOurProtocol(there.identity) || attempt === OWN_ATTEMPTS))
+      if (there && (speaksOurProtocol(there.identity) || attempt === ATTEMPTS))
         report(there.identity);
     }
     onLikelyDone();
@@ -163,6 +181,7 @@ export async function searchUnits({
     // Once more, since the first request after connecting can be lost.
     if (found.size === 0) await askAnyone(controller);
     onLikelyDone();
+    await askNamelessAgain();
     await sweep(withEveryProbe(otherProfile.addresses));
     // This takes minutes, so it is done only the first time.
     if (known.length === 0) await sweep(withEveryProbe(ALL_ADDRESSES));
@@ -175,5 +194,5 @@ export async function searchUnits({
   return findStockUnits().finally(stopListening);
 }
 
-const isSameModel = (one: UnitIdentity, other?: UnitIdentity) =>
-  one.profile === other?.profile && one.model === other.model;
+const isSameModel = (one: UnitIdentity, other: UnitIdentity) =>
+  one.profile === other.profile && one.model === other.model;

@@ -61,6 +61,18 @@ describe('a session', () => {
     expect(stored(watch)).toEqual(known);
   });
 
+  it('decodes a unit after all that interference made look like a stranger', async () => {
+    const lost = new Set([0x0c]);
+    const watch = await watchFor(12 * SECOND, [
+      losing(sampleUnit('controller', { address: 1, answersAt255: false }), lost),
+    ]);
+    expect(stored(watch)).toMatchObject([{ type: 'other' }]);
+    lost.clear();
+    await watch.clock.advance(MINUTE);
+    expect(stored(watch)).toMatchObject([{ type: 'charge_controller' }]);
+    expect(watch.latest(1).values.batteryV).toBe(13.3);
+  });
+
   it('keeps one unit fresh while others have fallen silent, and takes them back', async () => {
     const pack = (address) => sampleUnit('battery', { address, answersAt255: false });
     const lost = new Set();
@@ -157,7 +169,7 @@ describe('what a unit lacks', () => {
       const device = sampleUnit('controller', { without: [0x122], silentWhenUnknown });
       const first = await watchFor(MINUTE, [device]);
       expect(first.latest(16)).toMatchObject({ values: { batteryV: 13.3 }, faults: [] });
-      expect(readsOf(first, 0x100, 35)).toHaveLength(silentWhenUnknown ? 2 + rechecks : 1);
+      expect(readsOf(first, 0x100, 35)).toHaveLength(silentWhenUnknown ? 5 : 1);
 
       const next = await watchFor(10, [device], { known: stored(first) });
       expect(next.samples).toHaveLength(1);
@@ -187,6 +199,15 @@ describe('what a unit lacks', () => {
     lost.clear();
     await clock.advance(10 * SECOND);
     expect(latest(1)).toMatchObject({ values: { acOutW: 200 }, faults: [] });
+  });
+
+  it('does not halve a sum because the second phase’s first replies were lost', async () => {
+    const lost = new Set([0x232]);
+    const device = sampleUnit('hybridInverter', { registers: { 0x232: [25] } });
+    const { clock, samples } = await watchFor(5 * SECOND, [losing(device, lost)]);
+    lost.clear();
+    await clock.advance(10 * SECOND);
+    expect(new Set(samples.map(({ values }) => values.acOutW))).toEqual(new Set([undefined, 200]));
   });
 
   it('gets back a block that only a bad signal had hidden', async () => {

@@ -82,6 +82,7 @@ export function openSession(options: SessionOptions): Session {
     linked.update(reconcile(linked.unit.identity, found));
     startPolling(linked);
     if (speaksOurProtocol(found)) setUnitClock(linked.unit).catch(untilNextTime);
+    else linked.retryIgnored().catch(untilNextTime);
   }
 
   // A radio's id can pass to another unit, so one of ours is never taken from memory.
@@ -96,7 +97,6 @@ export function openSession(options: SessionOptions): Session {
     onFound,
     onLikelyDone() {
       searching = false;
-      for (const linked of units.values()) linked.retryIgnored().catch(untilNextTime);
       if (open && !heard) options.onSilent?.();
     },
   }).catch((error) => {

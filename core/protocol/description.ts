@@ -1,4 +1,5 @@
 import { MAX_CHANNELS } from '../device';
+import type { Read } from '../link/frames';
 import { OWN_PROFILE_ID, type UnitIdentity } from '../link/unit';
 import { range, setBits, wordsToText } from '../profiles/fields';
 import {
@@ -11,8 +12,6 @@ import {
   WIRE_CAPABILITIES,
   WIRE_TYPES,
 } from './registers';
-
-export type Read = (register: number, count: number) => Promise<number[]>;
 
 /** The rows of a table of registers, in as few reads as fit. */
 export async function readTable(

@@ -1,3 +1,4 @@
+import type { Read } from '../link/frames';
 import type { Unit } from '../link/unit';
 import { setBits } from '../profiles/fields';
 import {
@@ -7,7 +8,7 @@ import {
   type SettingKey,
   type SettingsReading,
 } from '../profiles/settings';
-import { readTable, type Read } from './description';
+import { readTable } from './description';
 import {
   MAX_SETTINGS,
   SETTING_DESCRIPTORS,

@@ -8,7 +8,7 @@ import { createStockUnit } from './stockUnit';
 import { watchOne, watchUnits } from './watchUnits';
 
 /** Time for the last unit found to give a sample, even if it ignores some reads. */
-const SETTLE_MS = 30 * SECOND;
+const SETTLE_MS = 90 * SECOND;
 
 /** What the app makes of a register dump, ordered by address. */
 export async function inspectDump(json: unknown) {
@@ -25,6 +25,7 @@ export async function inspectDump(json: unknown) {
 /** The same for a single unit, without waiting for the search to end. */
 export async function inspectUnit(dump: Dump['units'][number], radioName?: string) {
   const watch = await watchOne(createStockUnit(dump), { radioName });
+  if (dump.silentWhenUnknown) await watch.clock.advance(SETTLE_MS);
   return reportOn(watch.unit, watch);
 }
 
