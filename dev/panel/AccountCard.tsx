@@ -6,7 +6,7 @@ export function AccountCard({ account }: { account: PanelState['account'] }) {
   return (
     <>
       <Card title="Test login">
-        <Fact label="E-mail">{login.email}</Fact>
+        <Fact label="Email">{login.email}</Fact>
         <Fact label="Password">{login.password}</Fact>
         <Fact label="Wi‑Fi">{router.ssid}</Fact>
         <Fact label="Wi‑Fi key">{router.password}</Fact>

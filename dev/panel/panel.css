@@ -1,3 +1,14 @@
+@font-face {
+  font-family: Inter;
+  src: url('fonts/400Regular/Inter_400Regular.ttf');
+}
+
+@font-face {
+  font-family: Inter;
+  font-weight: 600;
+  src: url('fonts/600SemiBold/Inter_600SemiBold.ttf');
+}
+
 :root {
   color-scheme: light dark;
   --accent: light-dark(#00707f, #55cbdb);
@@ -23,7 +34,6 @@ body {
     14px/1.4 Inter,
     system-ui,
     sans-serif;
-  font-variant-numeric: tabular-nums;
 }
 
 .desk {
@@ -88,6 +98,8 @@ h2 {
 
 .row output {
   width: 62px;
+  font-size: 13px;
+  font-variant-numeric: tabular-nums;
   text-align: right;
   white-space: nowrap;
 }
@@ -133,6 +145,8 @@ button[aria-pressed='true'] {
 
 input {
   min-width: 0;
+  color: var(--muted);
+  font: inherit;
   accent-color: var(--accent);
 }
 

@@ -1,3 +1,4 @@
+import { fileURLToPath } from 'node:url';
 import express, { Router } from 'express';
 import { z } from 'zod';
 import type { Mailbox } from '../server/mailbox';
@@ -6,11 +7,13 @@ import { panelActionSchema, runAction } from './actions';
 import { panelState } from './state';
 
 const here = { root: import.meta.dirname };
+const INTER = new URL('.', import.meta.resolve('@expo-google-fonts/inter'));
 
 export const panelRoutes = (world: World, mailbox: Mailbox) =>
   Router()
     .get('/', (_request, response) => response.sendFile('index.html', here))
     .get('/panel/panel.css', (_request, response) => response.sendFile('panel.css', here))
+    .use('/panel/fonts', express.static(fileURLToPath(INTER)))
     .get('/panel/state', (_request, response) => response.json(panelState(world, mailbox)))
     .post('/panel/actions', express.json({ limit: '5mb' }), (request, response) => {
       try {

@@ -28,9 +28,9 @@ export function clearSky(time: LocalTime) {
   return progress > 0 && progress < 1 ? Math.sin(progress * Math.PI) ** 1.5 : 0;
 }
 
-/** The share of light that the clouds let through. About one day in four is overcast. */
+/** The share of light that the clouds let through. Three days in eleven are overcast. */
 export function throughClouds(time: LocalTime) {
-  const overcast = chance(dayOf(time)) < 0.25;
+  const overcast = [2, 6, 7].includes(dayOf(time) % 11);
   const cloud = time / (40 * MINUTE);
   const blend = cloud % 1;
   const shade = chance(Math.floor(cloud)) * (1 - blend) + chance(Math.ceil(cloud)) * blend;

@@ -5,7 +5,7 @@ import type { LaunchOptions } from '@playwright/test';
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 function findChromium() {
-  const found = (process.env.PATH ?? '')
+  const found = String(process.env.PATH)
     .split(path.delimiter)
     .flatMap((folder) => NAMES.map((name) => path.join(folder, name)))
     .find((file) => existsSync(file));
