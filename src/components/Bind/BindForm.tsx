@@ -9,7 +9,6 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { useNotice } from '../../context/NoticeContext';
 import { useServices } from '../../context/ServicesContext';
 import { useDevice, useDeviceName } from '../../hooks/useDevice';
 import { useAppNavigation } from '../../navigation/routes';
@@ -35,7 +34,6 @@ export function BindForm({ deviceId }: { deviceId?: string }) {
   const { t } = useTranslation(['account', 'common', 'errors']);
   const { cloud, cloudDevices, notifications } = useServices();
   const navigation = useAppNavigation();
-  const notice = useNotice();
   const nameOf = useDeviceName();
   const given = useDevice(deviceId);
   const [handedOver, setHandedOver] = useState<string>();
@@ -55,7 +53,6 @@ export function BindForm({ deviceId }: { deviceId?: string }) {
       }
       const bound = await cloud.call(bindDevice, { body });
       navigation.popTo('Dashboard', { deviceId: cloudDevices.adopt(bound) });
-      notice(t('bind.done', { name: bound.nickname }));
       notifications.offer(bound.id);
     },
   });

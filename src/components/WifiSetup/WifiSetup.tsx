@@ -5,9 +5,9 @@ import { useUnit } from '../../hooks/useDevice';
 import { useSignedIn } from '../../hooks/useSignedIn';
 import { useAppNavigation } from '../../navigation/routes';
 import type { Device } from '../../services/devices/device';
+import { NeedsBluetooth } from '../Connection/NeedsBluetooth';
 import { ActionButton } from '../ui/ActionButton';
 import { Callout } from '../ui/Callout';
-import { EmptyState } from '../ui/EmptyState';
 import { Page } from '../ui/Page';
 import { JoinDialog } from './JoinDialog';
 import { NetworkList } from './NetworkList';
@@ -49,8 +49,7 @@ function StatusCallout({
 }
 
 export function WifiSetup({ device }: { device: Device }) {
-  const { t } = useTranslation(['account', 'devices']);
-  const navigation = useAppNavigation();
+  const { t } = useTranslation('account');
   const unit = useUnit(device.id);
   const [status, setStatus] = useWifiStatus(unit);
   const [choice, setChoice] = useState<{ network: WifiNetwork | undefined }>();
@@ -61,14 +60,11 @@ export function WifiSetup({ device }: { device: Device }) {
       {unit ? (
         <NetworkList unit={unit} onChoose={(network) => setChoice({ network })} />
       ) : (
-        <EmptyState icon="bluetooth-off" title={t('wifi.needsLink')} text={t('wifi.needsLinkHint')}>
-          {!device.radio && (
-            <ActionButton
-              label={t('devices:list.scan')}
-              onPress={() => navigation.navigate('Scan')}
-            />
-          )}
-        </EmptyState>
+        <NeedsBluetooth
+          device={device}
+          title={t('wifi.needsLink')}
+          text={t('wifi.needsLinkHint')}
+        />
       )}
       {choice && (
         <JoinDialog

@@ -67,9 +67,8 @@ export async function createCloudClient(platform: CloudPlatform): Promise<CloudC
         return undefined;
       },
     );
-    if (current?.id !== id) return;
-    hold(next);
     await vault.update(({ signIn }) => signIn?.id === id && { signIn: next });
+    if (current?.id === id) hold(next);
   }
 
   async function callSignedIn<R extends Route>(route: R, request: object) {
