@@ -5,7 +5,7 @@ import { deviceTypeSchema } from '../device';
 import { PROFILES } from '../profiles/profiles';
 import { readSettings, SYSTEM_VOLTAGES } from '../profiles/readSettings';
 import { readDraft, writeDraft } from './field';
-import { reviewDrafts } from './review';
+import { reviewDrafts, withoutEqualising } from './review';
 
 async function settingsOf(model, registers) {
   const { clock, unit } = await watchStockUnit(model, { registers });
@@ -176,6 +176,17 @@ describe('chemistry', () => {
       overVoltageV: 'range',
       chargeLimitV: 'range',
     });
+  });
+
+  test('undo does not propose the equalising that was turned off', () => {
+    const before = { absorptionV: 144, equaliseV: 146, equaliseMin: 120 };
+    expect(withoutEqualising(before)).toEqual({ absorptionV: 144 });
+  });
+
+  test('a lead voltage that a lithium preset left in place does not go unmarked', async () => {
+    const settings = await settingsOf('controller', { 0xe004: [4], 0xe007: [150, 150] });
+    const { warning } = fieldOf(reviewDrafts(settings, {}, { systemV: 12 }), 'absorptionV');
+    expect(warning).toEqual({ kind: 'range' });
   });
 
   test('voltages meant for the old type are not written over a new preset', () => {

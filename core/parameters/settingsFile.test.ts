@@ -19,6 +19,7 @@ test('the file holds true volts, not register contents', () => {
 test.each([
   ['as written', text],
   ['with a byte order mark and CRLF', windows],
+  ['with its numbers in quotes', text.replace(/: ([\d.]+)/g, ': "$1"')],
   ['as UTF-16', Buffer.from(windows, 'utf16le')],
   ['as big-endian UTF-16', Buffer.from(windows, 'utf16le').swap16()],
   ['with values typed by hand', text.replace('28.8', '"28,8 V"').replace('"sealed"', '"Sealed "')],
@@ -28,7 +29,7 @@ test.each([
   ['tooLarge', text.padEnd(100_000)],
   ['notSettings', ''],
   ['notSettings', '{"units":[]}'],
-  ['damaged', text.replace('28.8', 'null')],
+  ['badValue', text.replace('28.8', 'null')],
   ['damaged', text.replace('28.8', '28,8')],
   ['damaged', text.replace('28.8', '2\0.8')],
   ['damaged', text.replace('28.8', '['.repeat(20_000) + ']'.repeat(20_000))],

@@ -8,12 +8,15 @@ export const MAX_SETTINGS_FILE_BYTES = 64 * 1024;
 const FORMAT = 'sunberth-settings';
 const VERSION = 1;
 
-const headerSchema = z.object({ format: z.literal(FORMAT), version: z.int().min(1) });
+const headerSchema = z.object({
+  format: z.literal(FORMAT),
+  version: z.coerce.number().int().positive(),
+});
 const fileSchema = headerSchema.extend({
   model: z.string().trim().max(64),
-  systemV: z.number(),
+  systemV: z.coerce.number().positive(),
   settings: z
-    .record(z.string().max(64), z.union([z.number(), z.string().trim().max(64)]))
+    .record(z.string().max(64), z.union([z.number(), z.string().trim().max(64), z.null()]))
     .refine((settings) => Object.keys(settings).length > 0),
 });
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmDialog } from './ConfirmDialog';
 
 export function DiscardDialog(props: { onConfirm: () => void; onCancel: () => void }) {
-  const { t } = useTranslation('parameters');
+  const { t } = useTranslation();
   return (
     <ConfirmDialog
       title={t('discard.title')}
