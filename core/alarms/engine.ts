@@ -14,7 +14,6 @@ const concernSchema = z.discriminatedUnion('phase', [
     fineSince: z.number().optional(),
   }),
 ]);
-type Concern = z.infer<typeof concernSchema>;
 
 /** What the rules remember of one device. A healthy device's is empty. */
 export const watchSchema = z.array(concernSchema).readonly();

@@ -5,7 +5,7 @@ import {
   setNotificationPref,
 } from '@sunberth/core/api/notifications';
 import { MINUTE } from '@sunberth/core/clock';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 import { startWatchingServer } from '../../dev/alarms/watchedRig';
 import { createTestPhone } from '../../dev/push/testPhone';
 import { transaction } from '../database/pool';
@@ -73,6 +73,16 @@ test('a cursor cannot pass a message whose transaction is slow to commit', async
   });
   await overtaking;
   expect(await rig.heard()).toEqual(['Camper: Test alert', 'Camper: Too cold to charge']);
+});
+
+test('a parked poll is woken by the commit, and does not sit out its time', async () => {
+  const rig = await server.addRig();
+  const timers = vi.spyOn(server.clock, 'after').mockReturnValue(() => {});
+  const poll = rig.owner.call(readOutbox, { params: { token: rig.token }, query: { waitS: 7 } });
+  await expect.poll(() => timers.mock.calls.map(([ms]) => ms), PATIENTLY).toContain(7000);
+  timers.mockRestore();
+  await rig.live(MINUTE, { faults: [214] });
+  expect((await poll).messages).toMatchObject([{ kind: 'raised', alarm: { code: 214 } }]);
 });
 
 test('a cursor from before a restore from backup comes back to the outbox’s end', async () => {

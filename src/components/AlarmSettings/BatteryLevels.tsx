@@ -10,6 +10,7 @@ import type { Device } from '../../services/devices/device';
 import { useAlarms, useAlarmTexts } from '../Alarms/useAlarms';
 import { ActionButton } from '../ui/ActionButton';
 import { Callout } from '../ui/Callout';
+import { LeaveGuard } from '../ui/LeaveGuard';
 import { NumberRow } from '../ui/NumberRow';
 import { RowGroup } from '../ui/RowGroup';
 import { Section } from '../ui/Section';
@@ -66,6 +67,7 @@ export function BatteryLevels({ device }: { device: Device }) {
       {device.cloud && unsent && !changed && (
         <Callout kind="info" icon="cloud-upload-outline" text={t('levels.unsent')} />
       )}
+      <LeaveGuard unsaved={changed} />
     </Section>
   );
 }

@@ -1,13 +1,12 @@
 import { useCallback, useEffect, useState } from 'react';
-import { useStore } from 'zustand';
 import { useServices } from '../../context/ServicesContext';
+import { useSignedIn } from '../../hooks/useSignedIn';
 import type { Device } from '../../services/devices/device';
 
-/** Fetches a bound device's alarms as the screen opens, and again once the server is back. */
+/** Fetches a bound device's alarms as the screen opens, and with each refresh of the device list. */
 export function useAlarmPages({ id, cloud: binding }: Device) {
-  const { alarms, cloud } = useServices();
-  const { signedIn, reachable } = useStore(cloud.store);
-  const fromCloud = signedIn && binding !== undefined;
+  const { alarms, cloudDevices } = useServices();
+  const fromCloud = useSignedIn() && binding !== undefined;
   const [phase, setPhase] = useState<'opening' | 'pulled' | 'loaded' | 'failed'>('opening');
 
   const follow = useCallback((work: Promise<void>) => {
@@ -17,8 +16,10 @@ export function useAlarmPages({ id, cloud: binding }: Device) {
     );
   }, []);
   useEffect(() => {
-    if (fromCloud) follow(alarms.refresh(id));
-  }, [alarms, follow, fromCloud, id, reachable]);
+    if (!fromCloud) return;
+    follow(alarms.refresh(id));
+    return cloudDevices.store.subscribe(() => follow(alarms.loadNewest(id)));
+  }, [alarms, cloudDevices, follow, fromCloud, id]);
 
   if (!fromCloud) return { phase: 'loaded' as const };
   return {

@@ -36,6 +36,7 @@ export async function createAlarmsService(services: BaseServices) {
     async refresh(deviceId: string) {
       await Promise.all([sync.loadStatus(), sync.loadPage(deviceId, false)]);
     },
+    loadNewest: (deviceId: string) => sync.loadPage(deviceId, false),
     loadOlder: (deviceId: string) => sync.loadPage(deviceId, true),
     /** Takes effect on this phone at once, and reaches the server when it can. */
     setLevels(deviceId: string, levels: Levels) {

@@ -5,6 +5,9 @@ import type { BaseServices } from '../baseServices';
 import type { PushPermission } from '../push/pushService';
 import { createNotificationPrefs, prefIn } from './notificationPrefs';
 
+/** Messages that come this close together share one refresh of their device's alarms. */
+const BURST_MS = 100;
+
 interface State {
   permission?: PushPermission;
   /** The cloud id of a device that was just bound, while the owner is asked about it. */
@@ -44,17 +47,18 @@ export async function createNotificationsService(
   cloud.store.subscribe((now, before) => {
     if (now.signedIn && !before.signedIn) void welcome();
     else if (before.signedIn && !now.signedIn) prefs.clear();
-    else if (now.reachable && !prefs.store.getState().prefs) void refresh();
+  });
+  cloudDevices.store.subscribe(({ list }) => {
+    if (list === 'loaded' && !prefs.store.getState().prefs) void refresh();
   });
   platform.lifecycle.onForeground(() => void refresh());
   language.store.subscribe(() => void refresh());
 
-  /** Many messages can come at once, and one refresh serves them all. */
   const awaitingRefresh = new Set<string>();
   push.onMessage(({ deviceId: cloudId }) => {
     if (awaitingRefresh.has(cloudId)) return;
     awaitingRefresh.add(cloudId);
-    platform.clock.after(100, () => {
+    platform.clock.after(BURST_MS, () => {
       awaitingRefresh.delete(cloudId);
       findDevice(cloudId)
         .then((device) => device && alarms.refresh(device.id))

@@ -8,14 +8,14 @@ import {
 import { SECOND, sleep, type Clock } from '@sunberth/core/clock';
 import { z } from 'zod';
 import type { Cryptography, KeyValueStorage, Lifecycle } from '../platform';
+import { createStorageService } from '../storage/storageService';
 import { createPresenter } from './presenter';
 import type { BackgroundSchedule, NotificationTray, PushContext, PushService } from './pushService';
 
-const STORAGE_KEY = 'push';
 const FIRST_RETRY_MS = SECOND / 2;
 const LONGEST_RETRY_MS = 30 * SECOND;
 
-const registrationSchema = z.object({ version: z.literal(1), token: z.string(), cursor: z.int() });
+const registrationSchema = z.object({ token: z.string(), cursor: z.int() });
 type Registration = z.infer<typeof registrationSchema>;
 
 interface Dependencies extends PushContext {
@@ -38,18 +38,17 @@ export function createOutboxPush(dependencies: Dependencies): PushService {
   const shown = new Set<string>();
 
   // With a full disk, delivery goes on from the cursor in memory.
-  const save = (current: Registration) =>
-    storage.set(STORAGE_KEY, JSON.stringify(current)).catch(() => {});
+  const record = createStorageService(storage).durable('push', {
+    version: 1,
+    schema: registrationSchema,
+  });
 
   async function restoreOrRegister(): Promise<Registration> {
-    const stored = await storage
-      .get(STORAGE_KEY)
-      .then((text) => registrationSchema.parse(JSON.parse(text ?? '')))
-      .catch(() => undefined);
+    const stored = await record.load();
     if (stored) return stored;
-    const fresh: Registration = { version: 1, token: crypto.randomUuid(), cursor: 0 };
+    const fresh = { token: crypto.randomUuid(), cursor: 0 };
     await cloud.call(registerPushToken, { params: { token: fresh.token } });
-    await save(fresh);
+    await record.save(fresh);
     return fresh;
   }
 
@@ -59,9 +58,10 @@ export function createOutboxPush(dependencies: Dependencies): PushService {
       throw error;
     }));
 
-  async function forget() {
-    await storage.remove(STORAGE_KEY).catch(() => {});
+  function forget() {
     registration = undefined;
+    shown.clear();
+    return record.remove();
   }
 
   /** Shows one page, and resolves with whether another may follow. */
@@ -71,6 +71,7 @@ export function createOutboxPush(dependencies: Dependencies): PushService {
     try {
       const { messages, cursor } = await cloud.call(readOutbox, { ...request, signal });
       for (const message of messages) {
+        if (!cloud.store.getState().signedIn) return false;
         if (shown.has(message.id)) continue;
         shown.add(message.id);
         await present(message).catch((error: unknown) => {
@@ -78,7 +79,7 @@ export function createOutboxPush(dependencies: Dependencies): PushService {
           throw error;
         });
       }
-      if (cursor !== current.cursor) await save(Object.assign(current, { cursor }));
+      if (cursor !== current.cursor) await record.save(Object.assign(current, { cursor }));
       return messages.length === OUTBOX_PAGE;
     } catch (error) {
       // The token ended with an earlier sign-in.
@@ -119,7 +120,7 @@ export function createOutboxPush(dependencies: Dependencies): PushService {
     async register() {
       wanted = true;
       if (!listening) listenWhileInFront();
-      await Promise.all([nameChannels(), background.setWanted(true)]);
+      await Promise.allSettled([nameChannels(), background.setWanted(true)]);
       return (await registered()).token;
     },
     async collect() {
