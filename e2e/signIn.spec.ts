@@ -116,3 +116,15 @@ test('language and appearance follow the account to a new phone, and changes go 
     .poll(() => account.call(getAccount, {}))
     .toMatchObject({ locale: 'de', theme: 'light' });
 });
+
+test('a sign-in that ended while the app was closed does not go unnoticed', async ({
+  app,
+  page,
+}) => {
+  await app.signIn();
+  await page.evaluate(() => caches.delete('vault'));
+  await page.reload();
+  await expect(app.shown('Your sign-in has expired')).toBeVisible();
+  await app.back();
+  await expect(app.button('Scan nearby')).toBeVisible();
+});

@@ -84,6 +84,7 @@ test('a sign-in that expires returns to the form and erases nothing', async ({
   submit,
 }) => {
   await expireSignIn(app, world);
+  await app.back();
   await page.reload();
   await expect(app.row('Inverter')).toContainText('BLE');
   await app.row('Cabin battery').click();

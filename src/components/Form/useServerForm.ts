@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { isApiError, type ErrorCode } from '@sunberth/core/api/errors';
 import { useForm, type DefaultValues, type FieldValues, type Path } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 import type { z } from 'zod';
 import { useErrorText } from './useErrorText';
 
@@ -33,6 +34,8 @@ export function useServerForm<Values extends FieldValues>(options: Options<Value
     busy: isSubmitting,
     error: errors.root?.message,
     submit: () => {
+      // On a small phone it would cover the answer.
+      Keyboard.dismiss();
       if (!isSubmitting) void sendChecked();
     },
   };

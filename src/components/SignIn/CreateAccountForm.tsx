@@ -24,7 +24,7 @@ export function CreateAccountForm({ email = '' }: { email?: string }) {
     async send(credentials) {
       await account.create(credentials);
       goHome();
-      notice(t('create.done', { email: credentials.email }));
+      notice(t('create.done'));
     },
   });
 

@@ -10,6 +10,7 @@ import {
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { FormField, PasswordField } from '../Form/Fields';
 import { FormError } from '../Form/FormError';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
@@ -22,11 +23,11 @@ interface Props {
   /** Missing while the link is down, which must not cost what was typed. */
   unit: Unit | undefined;
   network: WifiNetwork | undefined;
-  onJoined: (status: WifiStatus) => void;
+  onStatus: (status: WifiStatus) => void;
   onClose: () => void;
 }
 
-export function JoinDialog({ unit, network, onJoined, onClose }: Props) {
+export function JoinDialog({ unit, network, onStatus, onClose }: Props) {
   const { t } = useTranslation('account');
   const [waiting] = useState(() => new AbortController());
   const { control, formState, handleSubmit, setError, setFocus } = useForm({
@@ -42,13 +43,14 @@ export function JoinDialog({ unit, network, onJoined, onClose }: Props) {
       unit && (await joinWifi(unit, credentials, waiting.signal).catch(() => undefined));
     if (waiting.signal.aborted) return;
     if (!state) return refuse('root', t('wifi.noAnswer'));
+    onStatus({ state, ssid: credentials.ssid });
     if (state === 'wrongPassword') return refuse('password', t('wifi.state.wrongPassword.text'));
     if (state === 'noSuchNetwork') return refuse('root', t('wifi.state.noSuchNetwork.text'));
-    onJoined({ state, ssid: credentials.ssid });
     onClose();
   }
 
   function submit() {
+    Keyboard.dismiss();
     if (!isSubmitting) void handleSubmit(join)();
   }
 

@@ -70,7 +70,7 @@ export function WifiSetup({ device }: { device: Device }) {
         <JoinDialog
           unit={unit}
           {...choice}
-          onJoined={setStatus}
+          onStatus={setStatus}
           onClose={() => setChoice(undefined)}
         />
       )}

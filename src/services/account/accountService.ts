@@ -21,6 +21,8 @@ const stateSchema = z.object({
   account: accountSchema.optional(),
   /** What this phone last told the account, so that two phones do not keep overruling each other. */
   sent: updateAccount.body.optional(),
+  /** The owner believes they are signed in. It is stored, since a background task can meet the end. */
+  expectsSignIn: z.boolean().optional(),
 });
 type AccountState = z.infer<typeof stateSchema>;
 
@@ -32,7 +34,6 @@ export async function createAccountService(services: BaseServices) {
   const record = storage.durable('account', { version: 1, schema: stateSchema });
   const stored = await record.load();
   const store = createStore<AccountState>(() => stored ?? {});
-  let wantsSignIn = cloud.store.getState().signedIn;
 
   function keep(change: AccountState) {
     store.setState(change);
@@ -75,11 +76,10 @@ export async function createAccountService(services: BaseServices) {
     await keep({ account, sent: undefined });
     adoptPreferences(account);
     await cloud.signIn(tokens);
-    wantsSignIn = true;
+    await keep({ expectsSignIn: true });
   }
 
   async function signOut() {
-    wantsSignIn = false;
     store.setState({}, true);
     const signedOut = cloud.signOut();
     cloudDevices.clear();
@@ -94,8 +94,7 @@ export async function createAccountService(services: BaseServices) {
   return {
     store,
     signOut,
-    /** Whether the server has ended the sign-in since the app started. */
-    hasJustExpired: () => wantsSignIn && !cloud.store.getState().signedIn,
+    markExpiryShown: () => keep({ expectsSignIn: false }),
     signIn: (body: Credentials) => cloud.call(login, { body }).then(enter),
     create: (credentials: Credentials) =>
       cloud
