@@ -55,15 +55,20 @@ export function createMailer({ settings, clock, db, defineJob }: Dependencies): 
     const { rows } = await db.query<{ email: string }>('SELECT email FROM accounts WHERE id = $1', [
       mail.accountId,
     ]);
-    if (!rows[0] || clock.now() > mail.expiresAt) return;
-    await transport.sendMail({
+    const address = rows[0]?.email;
+    if (!address || clock.now() > mail.expiresAt) return;
+    const sent = transport.sendMail({
       from: settings.mailFrom,
-      to: { name: '', address: rows[0].email },
+      to: { name: '', address },
       // The same on a retry, so that a mailbox can tell a repeat.
       messageId: `<${mail.id}@sunberth>`,
       headers: { 'Auto-Submitted': 'auto-generated' },
       subject: mail.subject,
       text: mail.text,
+    });
+    await sent.catch((error: unknown) => {
+      // The queue logs it, and a mail server's refusal quotes the address.
+      throw new Error(String(error).replaceAll(address, 'the recipient'));
     });
   });
 
