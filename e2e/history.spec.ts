@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { tz } from '@date-fns/tz';
+import { bindDevice } from '@sunberth/core/api/devices';
 import { DAY, HOUR } from '@sunberth/core/clock';
 import { startOfDay } from 'date-fns/startOfDay';
 import Papa from 'papaparse';
@@ -11,7 +12,7 @@ function dischargedYesterday({ past }, zone) {
   const midnight = startOfDay(Date.now(), { in: tz(zone) }).getTime();
   const wh = past.slice(0, -1).reduce((sum, { at, values }, index) => {
     const ms = Math.min(past[index + 1].at, midnight) - Math.max(at, midnight - DAY);
-    return sum + (Math.max(0, -values.batteryW) * Math.max(0, ms)) / HOUR;
+    return sum + (Math.max(0, -values.batteryV * values.batteryA) * Math.max(0, ms)) / HOUR;
   }, 0);
   return wh / 1000;
 }
@@ -64,8 +65,9 @@ test.describe('before the first report', () => {
   test('history says that nothing is recorded, and offers no export', async ({ app, world }) => {
     const { cu4 } = world.units;
     await cu4.setWifi(false);
+    await world.owner.call(bindDevice, { body: { serial: cu4.serial, nickname: cu4.label } });
     await app.signIn();
-    await app.bind({ ...cu4, reportNow: () => undefined });
+    await app.row(cu4.label).click();
     await app.button('History').click();
     await expect(app.heading('No history recorded yet')).toBeVisible();
     await expect(app.button('Export as CSV')).toBeHidden();
@@ -107,7 +109,7 @@ test.describe("from the device's log, with no account", () => {
     page,
     world,
   }) => {
-    const radio = world.loadDump(sampleDump('controller'));
+    const radio = world.loadDump({ units: [sampleDump('controller')] });
     await app.openWithoutAccount();
     await app.connect(radio);
     await openHistory(app);
@@ -125,7 +127,7 @@ test.describe("from the device's log, with no account", () => {
 });
 
 test.describe('in German', () => {
-  test.use({ backend: 'cloud', owns: {}, historyDays: 3, locale: 'de-DE' });
+  test.use({ historyDays: 3, locale: 'de-DE' });
 
   test('the export suits the spreadsheet, and a nickname stays text', async ({
     app,
@@ -134,10 +136,12 @@ test.describe('in German', () => {
     timezoneId,
   }) => {
     const { cu4 } = world.units;
-    await app.signIn();
-    await app.bind(cu4, '=1+1');
-    await app.back();
+    await app.openWithoutAccount();
     await app.connect(cu4);
+    await app.button(app.text('common:action.more')).click();
+    await page.getByRole('menuitem', { name: app.text('dashboard:menu.rename') }).click();
+    await page.getByRole('textbox').fill('=1+1');
+    await app.button(app.text('common:action.save')).click();
     await openHistory(app);
     await app.button('Vorheriger Tag').click();
     await expect(app.button('Nächster Tag')).toBeEnabled();

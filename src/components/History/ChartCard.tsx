@@ -19,10 +19,10 @@ interface Props {
   /** The device has no 15-minute log. */
   seenLiveOnly: boolean;
   onMetric: (metric: Metric) => void;
-  onDate: (date: number) => void;
+  onStep: (by: -1 | 1) => void;
 }
 
-export function ChartCard({ view, metric, seenLiveOnly, onMetric, onDate }: Props) {
+export function ChartCard({ view, metric, seenLiveOnly, onMetric, onStep }: Props) {
   const { t } = useTranslation(['history', 'common']);
   const { range, at: now } = view;
   const whole = sumPeriods(view.days);
@@ -48,7 +48,7 @@ export function ChartCard({ view, metric, seenLiveOnly, onMetric, onDate }: Prop
             icon="chevron-left"
             label={t(`previous.${range}`)}
             disabled={view.oldest >= whole.start}
-            onPress={() => onDate(whole.start - 1)}
+            onPress={() => onStep(-1)}
           />
           <AppText variant="captionStrong" centered aria-live="polite" style={styles.name}>
             {name}
@@ -57,7 +57,7 @@ export function ChartCard({ view, metric, seenLiveOnly, onMetric, onDate }: Prop
             icon="chevron-right"
             label={t(`next.${range}`)}
             disabled={whole.end > now}
-            onPress={() => onDate(whole.end)}
+            onPress={() => onStep(1)}
           />
         </View>
       </View>

@@ -1,5 +1,6 @@
 import type { Metric } from '@sunberth/core/energy/bucket';
 import { rangeSchema, type Range } from '@sunberth/core/energy/periods';
+import { add } from 'date-fns/add';
 import { startOfDay } from 'date-fns/startOfDay';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -24,12 +25,14 @@ export function History({ device }: { device: Device }) {
   const [range, setRange] = useState<Range>('day');
   const [date, setDate] = useState(today);
   const [chosenMetric, setMetric] = useState<Metric>();
-  const { view, retry } = useHistoryView(device, range, Math.min(date, today));
+  const { view, retry } = useHistoryView(device, range, date);
   const shown = typeof view === 'object' && !view.empty ? view : undefined;
 
   useHeaderActions(
     useMemo(() => shown && <ExportMenu device={device} view={shown} />, [device, shown]),
   );
+
+  const step = (by: number) => setDate(Math.min(add(date, { [`${range}s`]: by }).getTime(), today));
 
   function openDay(start: number) {
     setRange('day');
@@ -58,7 +61,7 @@ export function History({ device }: { device: Device }) {
                 metric={metric}
                 seenLiveOnly={!device.serial}
                 onMetric={setMetric}
-                onDate={setDate}
+                onStep={step}
               />
             </>
           }

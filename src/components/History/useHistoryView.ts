@@ -1,7 +1,6 @@
 import { MINUTE } from '@sunberth/core/clock';
 import { dayBoundaries, type Range } from '@sunberth/core/energy/periods';
 import { useEffect, useState } from 'react';
-import { useStore } from 'zustand';
 import { useServices } from '../../context/ServicesContext';
 import { useClock } from '../../hooks/useClock';
 import { useFormat } from '../../hooks/useFormat';
@@ -17,14 +16,16 @@ const weekStartsOn = (locale: string) => (/-(US|CA|MX)\b/.test(locale) ? 0 : 1);
 export function useHistoryView(device: Device, range: Range, date: number) {
   const { history, cloud } = useServices();
   const { locale } = useFormat();
-  const reachable = useStore(cloud.store, (state) => state.reachable);
   const minute = useClock((now) => Math.floor(now / MINUTE));
   const [attempt, setAttempt] = useState(0);
   const [view, setView] = useState<HistoryView | 'loading' | 'failed'>('loading');
 
   useEffect(() => {
     void history.sync(device.id);
-  }, [history, device.id, reachable, minute, attempt]);
+    return cloud.store.subscribe(({ reachable }, before) => {
+      if (reachable && !before.reachable) void history.sync(device.id);
+    });
+  }, [history, cloud, device.id, minute, attempt]);
 
   useEffect(
     () =>

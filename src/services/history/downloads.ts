@@ -23,8 +23,8 @@ export function createDownloads(sources: Source[], onNews: (deviceId: string) =>
       store.setState({ [id]: { phase: 'running', percent } });
     }
 
-    // A look for news after the first stays quiet until it finds some.
-    if (!store.getState()[id]) store.setState({ [id]: { phase: 'running' } });
+    // Once it is up to date, a look for news stays quiet until it finds some.
+    if (store.getState()[id]?.phase !== 'done') store.setState({ [id]: { phase: 'running' } });
     const outcomes = await Promise.allSettled(
       sources.map((source) =>
         source.download({ device, signal, onProgress, onNews: () => onNews(id) }),

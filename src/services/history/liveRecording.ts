@@ -15,7 +15,10 @@ const CLOCK_SET_BACK_MS = MINUTE;
 /** How long finished buckets wait in memory while the phone refuses to store them. */
 const LONGEST_WAIT_MS = 7 * DAY;
 
-const FORMAT = { version: 1, schema: z.object({ last: sampleSchema, unshelved: z.string() }) };
+const FORMAT = {
+  version: 1,
+  schema: z.object({ last: sampleSchema, unshelved: z.string().refine(unpackBuckets) }),
+};
 
 export type LiveRecording = Awaited<ReturnType<typeof openLiveRecording>>;
 
