@@ -56,6 +56,7 @@ export function Firmware({ device }: { device: Device }) {
         installed={device.firmwareVersion}
         available={release?.version}
         notes={described?.notes}
+        brief={running || failed}
       />
       {release || running || job?.state === 'done' ? (
         <Section

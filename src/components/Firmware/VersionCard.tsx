@@ -20,8 +20,15 @@ function Version({ label, version, tone }: { label: string; version: string; ton
   );
 }
 
-export function VersionCard(props: { installed?: string; available?: string; notes?: string }) {
-  const { installed = NO_VALUE, available, notes } = props;
+interface Props {
+  installed?: string;
+  available?: string;
+  notes?: string;
+  /** Long notes would push a job's progress or failure off the screen. */
+  brief: boolean;
+}
+
+export function VersionCard({ installed = NO_VALUE, available, notes, brief }: Props) {
   const { t } = useTranslation('firmware');
   return (
     <Card>
@@ -37,7 +44,7 @@ export function VersionCard(props: { installed?: string; available?: string; not
       {notes !== undefined && (
         <>
           <Rule />
-          <AppText>{notes}</AppText>
+          <AppText numberOfLines={brief ? 3 : undefined}>{notes}</AppText>
         </>
       )}
     </Card>
