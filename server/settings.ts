@@ -17,8 +17,6 @@ export interface Settings {
   logLevel: string;
 }
 
-export class SettingsError extends Error {}
-
 type Environment = Record<string, string | undefined>;
 
 const must = (rule: string) => ({
@@ -78,7 +76,7 @@ function parse<S extends z.ZodType>(schema: S, environment: Environment): z.outp
   const result = schema.safeParse(Object.fromEntries(given));
   if (result.success) return result.data;
   const lines = result.error.issues.map(({ path, message }) => `${String(path[0])} ${message}.`);
-  throw new SettingsError(lines.join('\n'));
+  throw new Error(lines.join('\n'));
 }
 
 export const readDatabaseUrl = (environment: Environment) =>
@@ -86,16 +84,16 @@ export const readDatabaseUrl = (environment: Environment) =>
 
 const isLoopback = (host: string) => /^(localhost|::1|127(\.\d+){3})$/.test(host);
 
-/** Throws a `SettingsError` that names each setting that is missing or wrong. */
+/** Throws an error that names each setting that is missing or wrong. */
 export function readSettings(environment: Environment): Settings {
   const given = parse(environmentSchema, environment);
   const { TLS_CERT_FILE: cert, TLS_KEY_FILE: key } = given;
-  if (!cert !== !key) throw new SettingsError('Set both TLS_CERT_FILE and TLS_KEY_FILE.');
+  if (!cert !== !key) throw new Error('Set both TLS_CERT_FILE and TLS_KEY_FILE.');
 
   const encrypted = Boolean(cert || given.TRUST_PROXY);
   const host = given.HOST ?? (encrypted ? '0.0.0.0' : '127.0.0.1');
   if (!encrypted && !isLoopback(host)) {
-    throw new SettingsError(
+    throw new Error(
       `HOST ${host} would serve plain HTTP to the network. Set TLS_CERT_FILE and TLS_KEY_FILE, ` +
         'or TRUST_PROXY if a proxy ends HTTPS.',
     );
