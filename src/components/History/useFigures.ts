@@ -41,5 +41,6 @@ export function useFigures({ range, days, steps, at: now }: HistoryView, metric:
     highest && t('chart.highest', { step: texts.stepName(range, highest) }),
     highest && gaps > 0 && t('chart.gaps', { count: gaps }),
   ];
-  return { figures, summary: `${sentences.filter(Boolean).join('. ')}.` };
+  // A short month can end in a full stop of its own.
+  return { figures, summary: `${sentences.filter(Boolean).join('. ')}.`.replaceAll('..', '.') };
 }
