@@ -1,4 +1,4 @@
-import { modelFromName } from '@sunberth/core/link/advertName';
+import { modelFromName, typeFromName } from '@sunberth/core/link/advertName';
 import type { Advert } from '@sunberth/core/link/radio';
 import { useTranslation } from 'react-i18next';
 import { DeviceIcons } from '../../constants/DeviceIcons';
@@ -18,18 +18,22 @@ interface Props {
 }
 
 export function AdvertRow({ advert, connecting, onPress }: Props) {
-  const { t } = useTranslation('devices');
+  const { t } = useTranslation(['devices', 'common']);
   const format = useFormat();
   const nameOf = useDeviceName();
   const known = useDevices().filter(({ radio }) => radio?.id === advert.radioId);
   const { name, rssi } = advert;
-  const model = known[0]?.model || (name && modelFromName(name)) || t('scan.modelUnknown');
+  const advertised = name?.trim() || t('scan.unnamed');
+  const type = known[0]?.type ?? typeFromName(name);
+  // Our units' names hold their model code, and tell two of a kind apart.
+  const plainName = type && modelFromName(name) && t(`common:deviceType.${type}`);
+  const caption = plainName ? advertised : known[0]?.model || t('scan.modelUnknown');
 
   return (
     <Row
-      leading={<IconDisc name={DeviceIcons[known[0]?.type ?? 'other']} />}
-      label={known.map(nameOf).join(', ') || name?.trim() || t('scan.unnamed')}
-      caption={connecting ? t('connection.connecting') : model}
+      leading={<IconDisc name={DeviceIcons[type ?? 'other']} />}
+      label={known.map(nameOf).join(', ') || plainName || advertised}
+      caption={connecting ? t('connection.connecting') : caption}
       aria-busy={connecting}
       onPress={onPress}
     >
