@@ -1,5 +1,7 @@
 import { getFirmware } from '@sunberth/core/api/firmware';
 import pg from 'pg';
+import { hashPassword } from '../server/accounts/passwords';
+import { connectionOptions } from '../server/database/pool';
 import { readSettings } from '../server/settings';
 import { startServer } from '../server/startServer';
 import { MODELS } from './rig/models';
@@ -9,19 +11,26 @@ import { DEV_DATABASE_URL, maintain } from './server/testDatabase';
 import { serverEnvironment } from './server/testServer';
 import { makeFirmwareRelease } from './units/firmwareImage';
 import { createBackendClock, serverBackend } from './world/backend';
+import { TEST_LOGIN } from './world/owner';
+
+const NO_SUCH_DATABASE = '3D000';
+const databaseUrl = String(DEV_DATABASE_URL);
 
 const RELEASES = [
   [MODELS.cu4.model, 'Steadier tank readings while driving. Rejoins Wi‑Fi sooner.'],
   [MODELS.controller.model, 'Finds the panels’ best working point faster under passing clouds.'],
 ] as const;
 
-export async function createDevDatabase() {
-  const name = decodeURIComponent(new URL(DEV_DATABASE_URL).pathname.slice(1));
-  const found = await maintain('SELECT FROM pg_database WHERE datname = $1', [name]);
-  if (name && !found.rowCount) {
-    await maintain(
-      `CREATE DATABASE ${pg.escapeIdentifier(name)} TEMPLATE template0 ENCODING 'UTF8'`,
-    );
+/** Rejects if the dev database can be neither opened nor made. */
+export async function ensureDevDatabase() {
+  const client = new pg.Client(connectionOptions(databaseUrl));
+  try {
+    await client.connect();
+    await client.end();
+  } catch (error) {
+    if (!(error instanceof pg.DatabaseError) || error.code !== NO_SUCH_DATABASE) throw error;
+    const name = pg.escapeIdentifier(client.database ?? '');
+    await maintain(`CREATE DATABASE ${name} TEMPLATE template0 ENCODING 'UTF8'`);
   }
 }
 
@@ -29,9 +38,16 @@ export async function createDevDatabase() {
 export async function startDevServer() {
   const mailbox = await startMailbox();
   const clock = createBackendClock();
-  const settings = readSettings(serverEnvironment(DEV_DATABASE_URL, mailbox.url));
+  const settings = readSettings(serverEnvironment(databaseUrl, mailbox.url));
   const { url, context, stop } = await startServer(settings, { clock });
   const backend = serverBackend(url, context.db, clock);
+
+  // The login on the panel must work, whatever the last run did to it.
+  await context.db.query('DELETE FROM rate_limits');
+  await context.db.query('UPDATE accounts SET password_hash = $2 WHERE email = $1', [
+    TEST_LOGIN.email,
+    await hashPassword(TEST_LOGIN.password),
+  ]);
 
   for (const [model, notes] of RELEASES) {
     if (await createApiCaller(url).call(getFirmware, { params: { model } })) continue;

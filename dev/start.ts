@@ -1,6 +1,6 @@
 import { SECOND } from '@sunberth/core/clock';
 import { Router } from 'express';
-import { createDevDatabase, startDevServer } from './devServer';
+import { ensureDevDatabase, startDevServer } from './devServer';
 import { freePort } from './freePort';
 import { startMetro } from './metro';
 import { panelRoutes } from './panel/routes';
@@ -34,7 +34,7 @@ process.on('uncaughtException', (error) => {
 const parent = process.ppid;
 setInterval(() => process.ppid !== parent && void stop(0), SECOND / 2);
 
-await createDevDatabase().catch((error: NodeJS.ErrnoException) => {
+await ensureDevDatabase().catch((error: NodeJS.ErrnoException) => {
   console.error(
     `Sunberth cannot use PostgreSQL: ${error.message || error.code}\n` +
       'Start a PostgreSQL server, and set DATABASE_URL to a user who may create databases:\n' +

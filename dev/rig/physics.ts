@@ -4,7 +4,7 @@ import { clearSky, dayOf, type LocalTime } from './sky';
 
 export const CAPACITY_AH = 300;
 const CAPACITY_WH = CAPACITY_AH * 12.8;
-const PANEL_PEAK_W = 315;
+const PANEL_PEAK_W = 360;
 const INVERTER_IDLE_W = 6;
 const INVERTER_EFFICIENCY = 0.9;
 /** Above this charge the battery takes less and less of what the panels offer. */
