@@ -21,7 +21,6 @@ interface AccountOptions extends Partial<AccountPreferences> {
 }
 
 export type Fixtures = ReturnType<typeof createFixtures>;
-export type TestAccount = Awaited<ReturnType<Fixtures['addAccount']>>;
 
 /** Makes accounts and units with the server's own code, but past its rate limits and mail. */
 export function createFixtures({ url, db, clock }: { url: string; db: Pool; clock: Clock }) {

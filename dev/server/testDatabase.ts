@@ -22,8 +22,6 @@ export async function maintain(sql: string, values?: unknown[]) {
   }
 }
 
-export type TestDatabase = Awaited<ReturnType<typeof createTestDatabase>>;
-
 /** An empty database of its own on the PostgreSQL at DATABASE_URL. Starting a server migrates it. */
 export async function createTestDatabase() {
   const name = `sunberth_test_${randomBytes(6).toString('hex')}`;
