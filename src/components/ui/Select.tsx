@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useRef, type RefObject } from 'react';
 import { StyleSheet } from 'react-native';
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
 import { Layout } from '../../constants/Layout';
@@ -22,7 +22,8 @@ interface Props<Value> extends ChoiceProps<Value> {
 export function Select<Value>(props: Props<Value>) {
   const { label, options, value, onChange, placeholder = NO_VALUE, invalid, disabled } = props;
   const colors = useColors();
-  const dropdown = useRef<IDropdownRef>(null);
+  // The library's types are older than React 19's nullable refs.
+  const dropdown = useRef<IDropdownRef>(null) as RefObject<IDropdownRef>;
   const chosen = options.find((option) => option.value === value)?.label ?? placeholder;
   const borderColor = colors[invalid ? 'fault' : disabled ? 'line' : 'muted'];
 
