@@ -144,6 +144,22 @@ test.describe('with the real server', () => {
       .toMatchObject([{ chosen: { levels: { lowPct: 35, criticalPct: 10 } } }]);
   });
 
+  test('scrolling reaches alarms beyond the first page', async ({ app, page, world, server }) => {
+    await bindWithNotifications({ app, page }, world.units.cu4);
+    await server.db.query(
+      `INSERT INTO alarms (device_id, code, raised_at, cleared_at)
+       SELECT id, CASE n WHEN 1 THEN 501 ELSE 303 END, to_timestamp(n * 3600), to_timestamp(n * 3600 + 60)
+       FROM devices, generate_series(1, 120) n`,
+    );
+    await app.button('Alarms').click();
+    await app.row('Solar voltage too high').first().hover();
+    await expect(async () => {
+      await page.mouse.wheel(0, 10_000);
+      await app.row('Fan not working').click({ timeout: 2000 });
+    }).toPass();
+    await expect(app.shown('Restart the device.')).toBeVisible();
+  });
+
   test('a phone that blocks notifications says so in Settings', async ({ app, page, world }) => {
     await page.addInitScript(() => localStorage.setItem('dev.notifications', 'blocked'));
     await bindWithNotifications({ app, page }, world.units.cu4);

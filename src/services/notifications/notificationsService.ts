@@ -34,7 +34,13 @@ export async function createNotificationsService(
 
   /** A device that another phone has just bound may not be in the list yet. */
   async function findDevice(cloudId: string) {
-    if (!devices.byCloudId(cloudId)) await cloudDevices.refresh();
+    if (!devices.byCloudId(cloudId) && cloud.store.getState().signedIn) {
+      // Any refresh will do, since a later one, such as on coming to the front, replaces ours.
+      await new Promise<void>((resolve) => {
+        const cancel = cloudDevices.store.subscribe(() => resolve(cancel()));
+        void cloudDevices.refresh();
+      });
+    }
     return devices.byCloudId(cloudId);
   }
 
@@ -52,6 +58,7 @@ export async function createNotificationsService(
     if (list === 'loaded' && !prefs.store.getState().prefs) void refresh();
   });
   platform.lifecycle.onForeground(() => void refresh());
+  platform.network.onConnected((connected) => connected && void refresh());
   language.store.subscribe(() => void refresh());
 
   const awaitingRefresh = new Set<string>();

@@ -119,7 +119,7 @@ export function createOutboxPush(dependencies: Dependencies): PushService {
     ...presenter,
     async register() {
       wanted = true;
-      if (!listening) listenWhileInFront();
+      listenWhileInFront();
       await Promise.allSettled([nameChannels(), background.setWanted(true)]);
       return (await registered()).token;
     },

@@ -17,7 +17,7 @@ interface PermissionGate {
 }
 
 export interface PushService extends PermissionGate {
-  /** Starts delivery to this phone, until it signs out, and resolves with its token. */
+  /** Starts or hastens delivery to this phone, until it signs out, and resolves with its token. */
   register(): Promise<string>;
   /** Shows what is waiting, once. The background task calls it. */
   collect(): Promise<void>;
