@@ -1,4 +1,4 @@
-import { DAY } from '@sunberth/core/clock';
+import { HOUR } from '@sunberth/core/clock';
 import { BUCKET_MS, type Bucket } from '@sunberth/core/energy/bucket';
 import { speaksOurProtocol } from '@sunberth/core/link/unit';
 import { readBucketLog } from '@sunberth/core/protocol/bucketLog';
@@ -8,8 +8,8 @@ import type { Archive } from './archive';
 import { bookmarkKey } from './shelves';
 import type { HistoryDependencies, Source } from './source';
 
-const BUCKETS_PER_DAY = DAY / BUCKET_MS;
-const BUCKETS_PER_WRITE = 3 * BUCKETS_PER_DAY;
+const BUCKETS_IN_LONGEST_DAY = (25 * HOUR) / BUCKET_MS;
+const BUCKETS_PER_WRITE = 3 * BUCKETS_IN_LONGEST_DAY;
 
 const FORMAT = {
   version: 1,
@@ -57,7 +57,7 @@ export function createBucketLogSource(
           mark.unread = [{ ...stretch, until: Math.min(...starts) }, ...unread.slice(index + 1)];
           await bookmark.save(mark);
           onNews();
-          dayAfter = batch.slice(-BUCKETS_PER_DAY);
+          dayAfter = batch.slice(-BUCKETS_IN_LONGEST_DAY);
           batch = [];
         }
       }
