@@ -1,5 +1,5 @@
 import { ApiError } from '@sunberth/core/api/errors';
-import express, { type Request, type Response } from 'express';
+import type { IncomingMessage } from 'node:http';
 import type { z } from 'zod';
 
 const MAX_DEPTH = 8;
@@ -31,20 +31,39 @@ export function checkInput(part: string, schema: z.ZodType, value: unknown): unk
   throw new ApiError('invalid_request', causes.join('; '));
 }
 
-function bodyError(error: unknown, maxBytes: number): ApiError {
-  const status = error instanceof Error && 'status' in error ? error.status : undefined;
-  if (status === 413) return new ApiError('body_too_large', `The body is over ${maxBytes} bytes.`);
-  return new ApiError(status === 415 ? 'unsupported_body' : 'malformed_body');
-}
+const JSON_IN_UTF8 = /^application\/json\s*(;\s*(charset="?utf-?8"?)?)?$/i;
+/** Unlike `toString`, it drops a byte order mark and refuses bytes that are not UTF-8. */
+const utf8 = new TextDecoder('utf-8', { fatal: true });
 
-export function createBodyReader(maxBytes: number) {
-  const parse = express.json({ limit: maxBytes, inflate: false });
-  return (request: Request, response: Response) =>
-    new Promise<unknown>((resolve, reject) => {
-      parse(request, response, (error?: unknown) => {
-        if (error) reject(bodyError(error, maxBytes));
-        else if (request.body === undefined) reject(new ApiError('unsupported_body'));
-        else resolve(request.body);
-      });
+/** Stands in for `express.json`, whose type matching and stream set-up take a tenth of a report's time. */
+export const readBody = (request: IncomingMessage, maxBytes: number) =>
+  new Promise<unknown>((resolve, reject) => {
+    const { 'content-type': type = '', 'content-encoding': encoding = 'identity' } =
+      request.headers;
+    if (!JSON_IN_UTF8.test(type) || encoding !== 'identity') throw new ApiError('unsupported_body');
+    // It sends no further event if the caller left while the credentials were being checked.
+    if (request.destroyed) throw new ApiError('malformed_body');
+
+    const chunks: Buffer[] = [];
+    let bytes = 0;
+    request.on('error', () => reject(new ApiError('malformed_body')));
+    request.on('data', (chunk: Buffer) => {
+      if (bytes > maxBytes) return;
+      bytes += chunk.length;
+      if (bytes > maxBytes)
+        reject(new ApiError('body_too_large', `The body is over ${maxBytes} bytes.`));
+      else chunks.push(chunk);
     });
-}
+    request.on('end', () => {
+      if (bytes > maxBytes) return;
+      try {
+        resolve(
+          JSON.parse(
+            utf8.decode(chunks.length === 1 ? chunks[0] : Buffer.concat(chunks.splice(0))),
+          ),
+        );
+      } catch {
+        reject(new ApiError('malformed_body'));
+      }
+    });
+  });

@@ -12,7 +12,7 @@ import type { OwnedDevice } from '../devices/ownership';
 import type { CallingUnit } from '../devices/unitAuthentication';
 import { createAdmission } from './admission';
 import { answer } from './answer';
-import { checkInput, createBodyReader } from './input';
+import { checkInput, readBody } from './input';
 
 const DEVICE_PATH = '/devices/:id';
 
@@ -63,7 +63,6 @@ export function createServe(dependencies: Dependencies): Serve {
 
   return <R extends Route>(route: R, handle: (call: Call<R>) => unknown) => {
     const maxBodyBytes = route.body ? (route.maxBodyBytes ?? MAX_BODY_BYTES) : 0;
-    const readBody = createBodyReader(maxBodyBytes);
     const aboutDevice = route.path.startsWith(DEVICE_PATH);
 
     const run: RequestHandler = async (request, response) => {
@@ -86,7 +85,7 @@ export function createServe(dependencies: Dependencies): Serve {
         const { params, query, body } = route;
         if (params) call.params = checkInput('path', params, request.params);
         if (query) call.query = checkInput('query', query, request.query);
-        if (body) call.body = checkInput('body', body, await readBody(request, response));
+        if (body) call.body = checkInput('body', body, await readBody(request, maxBodyBytes));
 
         const result = await handle(call as Call<R>);
         if (route.response) answer(response, clock, 200, result);
