@@ -19,6 +19,7 @@ beforeAll(async () => {
   owner = await server.addAccount();
 });
 afterAll(async () => {
+  await clock.advance(5 * SECOND);
   await otherServer.stop();
   await server.stop();
 });
@@ -143,4 +144,16 @@ test('unbinding withdraws the owner’s open commands', async () => {
   await owner.call(unbindDevice, { params: device });
 
   expect((await poll(0)).commands).toEqual([]);
+});
+
+test('a server that is stopping still waits for the read-back of a command it took', async () => {
+  const leaving = await startServer(server.settings, { clock });
+  const phone = createApiCaller(leaving.url, owner.accessToken);
+  const { answer } = await held(5 * SECOND, () => phone.call(setSwitch, tap()));
+
+  const stopped = leaving.stop();
+  await readBack((await poll(0)).commands[0], [false, true]);
+
+  expect((await answer).switches).toEqual([false, true]);
+  await stopped;
 });

@@ -62,6 +62,13 @@ export function mountCommands(context: ServerContext, storeReport: StoreReport):
     return { serverTime: clock.now(), kept };
   });
 
+  // The unit can still run a command through another process, so a shutdown waits for the outcome.
+  const throughShutdown = {
+    ...context,
+    stopping: new AbortController().signal,
+    onStopping: () => () => {},
+  };
+
   serve(setSwitch, async ({ device, params: { index }, body, response }) => {
     const { commandId, on } = body;
     const now = clock.now();
@@ -72,7 +79,7 @@ export function mountCommands(context: ServerContext, storeReport: StoreReport):
     const expiresAt = now + Math.min(askedMs, COMMAND_TIMEOUT_MS);
     if (expiresAt > now) await issueCommand(db, device, { commandId, index, on, expiresAt }, now);
 
-    const readBack = await longPoll(context, {
+    const readBack = await longPoll(throughShutdown, {
       response,
       topic: readBackTopic(device.serial),
       holdMs: expiresAt - clock.now(),
