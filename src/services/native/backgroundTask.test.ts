@@ -1,4 +1,3 @@
-import { expect, jest, test } from '@jest/globals';
 import { BackgroundTaskResult } from 'expo-background-task';
 import { backgroundSchedule, defineBackgroundTask } from './backgroundTask';
 
@@ -7,7 +6,7 @@ const mockRegistered = new Map();
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
 jest.mock('expo-task-manager/build/ExpoTaskManager', () => ({
   __esModule: true,
-  default: Object.assign(new (require('expo-modules-core').EventEmitter)(), {
+  default: Object.assign(new (require('expo').EventEmitter)(), {
     __expo_module_name__: 'ExpoTaskManager',
     EVENT_NAME: 'TaskManager.executeTask',
     isTaskRegisteredAsync: async (name) => mockRegistered.has(name),

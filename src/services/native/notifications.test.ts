@@ -1,10 +1,9 @@
-import { beforeEach, expect, jest, test } from '@jest/globals';
 import { Platform } from 'react-native';
 import { createNotificationTray } from './notifications';
 
 // The library's own JavaScript runs. Only its native modules are replaced.
 function mockModule(...functions) {
-  const { EventEmitter } = require('expo-modules-core');
+  const { EventEmitter } = require('expo');
   const members = Object.fromEntries(functions.map((name) => [name, jest.fn()]));
   const module = Object.assign(new EventEmitter(), members, { __expo_module_name__: 'mock' });
   return { __esModule: true, default: module };
