@@ -22,10 +22,11 @@ async function mergePending(db: Queryable, lockedIds: number[]): Promise<void> {
 
 /** Makes the device's rollups hold every acknowledged sample from `from` up to `to`. */
 export async function rollUpDevice(pool: Pool, deviceId: number, from: number, to: number) {
-  const pending = await pool.query(
-    'SELECT FROM pending_samples WHERE device_id = $1 AND at >= $2 AND at < $3 ORDER BY at LIMIT 1',
-    [deviceId, from, to],
-  );
+  const pending = await pool.query({
+    name: 'any pending',
+    text: 'SELECT FROM pending_samples WHERE device_id = $1 AND at >= $2 AND at < $3 ORDER BY at LIMIT 1',
+    values: [deviceId, from, to],
+  });
   if (!pending.rowCount) return;
   await transaction(pool, async (db) => {
     await db.query('SELECT FROM device_latest WHERE device_id = $1 FOR UPDATE', [deviceId]);
