@@ -2,8 +2,9 @@ import { randomBytes } from 'node:crypto';
 import pg from 'pg';
 import { connectionOptions } from '../../server/database/pool';
 
+const environment: Record<string, string | undefined> = process.env;
 export const DEV_DATABASE_URL =
-  process.env.DATABASE_URL || 'postgres://postgres:postgres@localhost:5432/sunberth_dev';
+  environment.DATABASE_URL || 'postgres://postgres:postgres@localhost:5432/sunberth_dev';
 
 const withDatabase = (name: string) =>
   Object.assign(new URL(DEV_DATABASE_URL), { pathname: `/${name}` }).href;
