@@ -7,13 +7,19 @@ import { freePort } from './freePort';
 import { forward } from './world/forward';
 import type { Site } from './world/gateway';
 
+const SET_UP_NOTICES = /^.*Skipping \w+ setup.*\n/gm;
+
 /** Expo's bundler on loopback, with live reload, as a site for the world's origin. */
 export async function startMetro() {
   const port = await freePort();
   const origin = `http://localhost:${port}`;
   const expo = spawnExpo(
     ['start', '--web', '--localhost', '--port', String(port)],
-    ['ignore', 'ignore', 'inherit'],
+    // It holds our output open as well, so whoever waits for that to close also waits for it.
+    ['ignore', 'ignore', 'pipe', process.stdout],
+  );
+  expo.stderr?.on('data', (text: Buffer) =>
+    process.stderr.write(text.toString().replace(SET_UP_NOTICES, '')),
   );
   const exited = once(expo, 'exit');
 

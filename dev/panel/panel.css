@@ -56,8 +56,8 @@ body {
 
 .cards {
   flex: 1;
-  min-width: 320px;
-  columns: 320px;
+  min-width: 300px;
+  columns: 300px;
   column-gap: 16px;
 }
 
