@@ -1,6 +1,6 @@
-import { bisectLeft, cumsum } from 'd3-array';
+import { bisectLeft } from 'd3-array';
 import { SECOND } from '../clock';
-import type { Bucket, Metric } from '../energy/bucket';
+import { BUCKET_MS, type Bucket, type Metric } from '../energy/bucket';
 
 const WELL_RECORDED = 0.9;
 
@@ -12,10 +12,17 @@ export type Meter = ReturnType<typeof toMeter>;
  */
 export function toMeter(buckets: readonly Bucket[], capacityAh?: number) {
   const starts = buckets.map(({ start }) => start);
+  const first = starts[0] ?? 0;
+  const quartersBefore = (at: number) => Math.max(0, Math.ceil((at - first) / BUCKET_MS));
 
   function totalOf(amount: (bucket: Bucket) => number | undefined) {
-    const running = cumsum(buckets, amount);
-    const before = (at: number) => running[bisectLeft(starts, at) - 1] ?? 0;
+    const running: number[] = [];
+    let total = 0;
+    for (const bucket of buckets) {
+      while (first + running.length * BUCKET_MS <= bucket.start) running.push(total);
+      total += amount(bucket) || 0;
+    }
+    const before = (at: number) => running[quartersBefore(at)] ?? total;
     return (from: number, to: number) => before(to) - before(from);
   }
 

@@ -1,4 +1,4 @@
-import { mean, median, quantile, sum } from 'd3-array';
+import { ascending, mean, median, quantileSorted, sum } from 'd3-array';
 
 /** What was known of one evening when its forecast was due. */
 export interface Evening {
@@ -28,10 +28,13 @@ const CARRY_OVER = { assumed: 1 / 4, spread: 1 / 4 };
 const MISSES_NEEDED = 9;
 const EARLY_SPREAD = 1.3;
 
+/** For a few numbers, sorting is several times quicker than d3's `quantile`. */
+const quantile = (few: number[], share: number) => quantileSorted([...few].sort(ascending), share);
+
 /** Follows a change of habit within days, yet is not thrown by one odd night. */
 function usual(nights: Night[], key: keyof Night) {
   const amounts = nights.map((night) => night[key]).filter((amount) => amount !== undefined);
-  return mean([1, 3, RECENT_NIGHTS], (count) => median(amounts.slice(-count))) ?? 0;
+  return mean([1, 3, RECENT_NIGHTS], (count) => quantile(amounts.slice(-count), 0.5)) ?? 0;
 }
 
 /** How unusual the day has been, as the logarithm of a factor between a half and two. */

@@ -18,6 +18,8 @@ const FETCH_CLOUD_EVERY_MS = 15 * MINUTE;
 /** Lets the first screen settle before history takes its share of the phone. */
 const CLOUD_DELAY_MS = 3 * SECOND;
 
+type ChangeListener = (deviceId: string, reach: 'lastMinutes' | 'past') => void;
+
 /** Tells whether a device's turn has come again, and if so counts it as taken. */
 function createPace(everyMs: number) {
   const turns = new Map<string, number>();
@@ -34,9 +36,9 @@ function createPace(everyMs: number) {
 /** Each device's history, from every source and kept on the phone. It loads nothing until asked. */
 export function createHistoryService(services: HistoryDependencies) {
   const { platform, storage, devices, cloud, cloudDevices } = services;
-  const events = createNanoEvents<{ change: (deviceId: string) => void }>();
-  const announce = (deviceId: string) => events.emit('change', deviceId);
-  const onChange = (listener: (deviceId: string) => void) => events.on('change', listener);
+  const events = createNanoEvents<{ change: ChangeListener }>();
+  const announce = (deviceId: string) => events.emit('change', deviceId, 'past');
+  const onChange = (listener: ChangeListener) => events.on('change', listener);
 
   const archive = createArchive(createShelves(storage, devices));
   const bucketLog = createBucketLogSource(services, archive);
@@ -63,7 +65,9 @@ export function createHistoryService(services: HistoryDependencies) {
   async function saveLive(deviceId: string) {
     const recording = await recordings.get(deviceId);
     // A device that is forgotten disconnects first, and must leave nothing behind.
-    if (recordings.has(deviceId) && (await recording?.save())) announce(deviceId);
+    if (recordings.has(deviceId) && (await recording?.save())) {
+      events.emit('change', deviceId, 'lastMinutes');
+    }
   }
 
   async function syncCloud(deviceId: string) {

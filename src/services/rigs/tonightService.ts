@@ -1,7 +1,7 @@
-import { DAY } from '@sunberth/core/clock';
+import { DAY, sleep } from '@sunberth/core/clock';
 import { isControlUnit, type DeviceType } from '@sunberth/core/device';
-import { bucketStart } from '@sunberth/core/energy/bucket';
-import { toMeter } from '@sunberth/core/forecast/meter';
+import { bucketStart, type Bucket } from '@sunberth/core/energy/bucket';
+import { toMeter, type Meter } from '@sunberth/core/forecast/meter';
 import { studyNightAhead, type NightAhead } from '@sunberth/core/forecast/nightAhead';
 import { DEFAULT_RESERVE_PCT, judgeNight, type Outlook } from '@sunberth/core/forecast/outlook';
 import { LOOK_BACK_DAYS } from '@sunberth/core/forecast/pastNights';
@@ -9,6 +9,8 @@ import { createStore } from 'zustand/vanilla';
 import type { BaseServices } from '../baseServices';
 import type { createHistoryService } from '../history/historyService';
 import type { Group, RigsService } from './rigsService';
+
+const READ_AT_ONCE_MS = 4 * DAY;
 
 type Dependencies = BaseServices & {
   rigs: RigsService;
@@ -30,7 +32,13 @@ export function createTonightService({
   /** What each group's study was made from, so that it is made again only when that changes. */
   const studied = new Map<string, string>();
   const revisions = new Map<string, number>();
-  history.onChange((id) => revisions.set(id, (revisions.get(id) ?? 0) + 1));
+  const underWay = new Set<string>();
+  const waiting = new Map<string, Group>();
+  history.onChange((id, reach) => {
+    if (reach === 'past') revisions.set(id, (revisions.get(id) ?? 0) + 1);
+  });
+  /** A rig's five weeks take too long to work through while a tap or a sample waits. */
+  const giveWay = () => sleep(platform.clock, 0);
 
   function bankOf(group: Group) {
     const { figures, stale, batteryV, capacityAh } = rigs.picture(group);
@@ -45,15 +53,26 @@ export function createTonightService({
     };
   }
 
+  async function readMeter(id: string, now: number, capacityAh: number | undefined) {
+    const buckets: Bucket[] = [];
+    for (let from = now - (LOOK_BACK_DAYS + 1) * DAY; from < now;) {
+      // History is stored by UTC day, and no day should be unpacked twice.
+      const to = Math.min(now, from - (from % DAY) + READ_AT_ONCE_MS);
+      await giveWay();
+      buckets.push(...(await history.buckets(id, from, to)));
+      from = to;
+    }
+    return toMeter(buckets, capacityAh);
+  }
+
   async function study(group: Group, now: number, bankAh: number | undefined) {
-    const members = await Promise.all(
-      group.deviceIds.map(async (id) => {
-        const type = devices.get(id)?.type ?? 'other';
-        const buckets = await history.buckets(id, now - (LOOK_BACK_DAYS + 1) * DAY, now);
-        const ownAh = telemetry.status(id).sample?.values.capacityAh;
-        return { type, meter: toMeter(buckets, type === 'bms' ? ownAh : bankAh) };
-      }),
-    );
+    const members: { type: DeviceType; meter: Meter }[] = [];
+    for (const id of group.deviceIds) {
+      const type = devices.get(id)?.type ?? 'other';
+      const ownAh = telemetry.status(id).sample?.values.capacityAh;
+      members.push({ type, meter: await readMeter(id, now, type === 'bms' ? ownAh : bankAh) });
+    }
+    await giveWay();
     const witnesses = members.map(({ meter }) => meter);
     const from = (chosen: typeof members) =>
       studyNightAhead({ meters: chosen.map(({ meter }) => meter), witnesses }, new Date(now));
@@ -64,20 +83,29 @@ export function createTonightService({
     return byPacks.recentWh.length > byControlUnit.recentWh.length ? byPacks : byControlUnit;
   }
 
+  /** Brings a group's study up to date, one study at a time. It costs nothing when it already is. */
+  async function refresh(group: Group): Promise<void> {
+    const { id, deviceIds } = group;
+    if (underWay.has(id)) return void waiting.set(id, group);
+    const now = platform.clock.now();
+    const { capacityAh } = bankOf(group);
+    const members = deviceIds.map((member) => [member, revisions.get(member)]);
+    const basis = JSON.stringify([bucketStart(now), capacityAh, members]);
+    if (studied.get(id) === basis) return;
+
+    underWay.add(id);
+    const night = await study(group, now, capacityAh).finally(() => underWay.delete(id));
+    studied.set(id, basis);
+    store.setState({ [id]: night });
+    const next = waiting.get(id);
+    waiting.delete(id);
+    if (next) await refresh(next);
+  }
+
   return {
     store,
     bankOf,
-    /** Brings a group's study up to date. It costs nothing when it already is. */
-    async refresh(group: Group) {
-      const now = platform.clock.now();
-      const { capacityAh } = bankOf(group);
-      const members = group.deviceIds.map((id) => [id, revisions.get(id)]);
-      const basis = JSON.stringify([bucketStart(now), capacityAh, members]);
-      if (studied.get(group.id) === basis) return;
-      studied.set(group.id, basis);
-      const night = await study(group, now, capacityAh);
-      if (studied.get(group.id) === basis) store.setState({ [group.id]: night });
-    },
+    refresh,
     /** Undefined until the night ahead has been studied. */
     outlook(group: Group, now: number): Outlook | undefined {
       const night = store.getState()[group.id];
