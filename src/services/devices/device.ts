@@ -1,6 +1,7 @@
 import type { BoundDevice } from '@sunberth/core/api/devices';
 import { capabilitySchema, deviceTypeSchema, type DeviceType } from '@sunberth/core/device';
 import { unitIdentitySchema } from '@sunberth/core/link/unit';
+import { dequal } from 'dequal/lite';
 import { z } from 'zod';
 import type { ConnectedUnit, KnownRadio } from '../bluetooth/types';
 
@@ -42,6 +43,12 @@ export type Devices = Record<string, Device>;
 
 export const deviceIdOf = ({ radioId, unit }: ConnectedUnit) =>
   unit.identity.serial ?? `${radioId}#${unit.identity.address}`;
+
+const asStored = (device: Device): unknown => JSON.parse(JSON.stringify(device));
+
+/** A row that was read from storage has lost its undefined fields, and is no different for that. */
+export const isSameDevice = (device: Device, known: Device | undefined) =>
+  known !== undefined && dequal(asStored(device), asStored(known));
 
 function newRow(devices: Devices, type: DeviceType) {
   const alike = Object.values(devices).filter((device) => device.type === type);

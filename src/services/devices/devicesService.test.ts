@@ -1,6 +1,8 @@
 import { MINUTE } from '@sunberth/core/clock';
 import { expect, test } from 'vitest';
 import { createHeadlessPlatform } from '../../../dev/phone/headlessPlatform';
+import { MODELS } from '../../../dev/rig/models';
+import { createRigUnit } from '../../../dev/rig/rigUnit';
 import { sampleUnit } from '../../../dev/units/sampleDumps';
 import { createVirtualClock } from '../../../dev/virtualClock';
 import { createNearbyRadio } from '../../../dev/world/nearbyRadio';
@@ -32,4 +34,19 @@ test('a pack forgotten on a hub stays forgotten until the owner picks that hub a
   await clock.until(devices.add(hub));
   await clock.advance(2 * MINUTE);
   expect(names()).toEqual(['Battery', 'Battery 2']);
+});
+
+test('meeting a known unit again after a restart does not rewrite and redraw the list', async () => {
+  const clock = createVirtualClock();
+  const unit = createRigUnit('cu4', MODELS.cu4, clock);
+  const { storage, ...before } = createHeadlessPlatform({ clock, nearby: [unit] });
+  await clock.until((await startServices({ ...before, storage })).devices.add(unit));
+  await clock.advance(MINUTE);
+
+  const nearby = [createRigUnit('cu4', MODELS.cu4, clock)];
+  const { devices } = await startServices(createHeadlessPlatform({ clock, nearby, storage }));
+  const stored = devices.get(unit.serial);
+  await clock.advance(MINUTE);
+  expect(devices.unit(unit.serial)).toBeDefined();
+  expect(devices.get(unit.serial)).toBe(stored);
 });

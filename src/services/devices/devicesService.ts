@@ -2,7 +2,6 @@ import type { BoundDevice } from '@sunberth/core/api/devices';
 import type { Sample } from '@sunberth/core/device';
 import type { Advert } from '@sunberth/core/link/radio';
 import type { Unit } from '@sunberth/core/link/unit';
-import { dequal } from 'dequal/lite';
 import { createNanoEvents } from 'nanoevents';
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
@@ -11,6 +10,7 @@ import type { StorageService } from '../storage/storageService';
 import {
   deviceIdOf,
   deviceSchema,
+  isSameDevice,
   knownRadios,
   mergeBound,
   mergeConnected,
@@ -68,7 +68,7 @@ export async function createDevicesService(storage: StorageService, bluetooth: B
   }
 
   function put(device: Device) {
-    if (!dequal(device, get(device.id))) commit({ ...all(), [device.id]: device });
+    if (!isSameDevice(device, get(device.id))) commit({ ...all(), [device.id]: device });
   }
 
   function change(id: string, edit: (device: Device) => Partial<Device>) {
@@ -109,7 +109,7 @@ export async function createDevicesService(storage: StorageService, bluetooth: B
     let devices = all();
     for (const bound of bindings) {
       const device = mergeBound(devices, bound, Boolean(unit(bound.serial)));
-      if (!dequal(device, devices[device.id])) devices = { ...devices, [device.id]: device };
+      if (!isSameDevice(device, devices[device.id])) devices = { ...devices, [device.id]: device };
     }
     if (devices !== all()) commit(devices);
   }
