@@ -12,6 +12,7 @@ import { startWorld, type World } from '../../dev/world/world';
 import { createApp, type App } from './app';
 import { watchForTrouble } from './watchdog';
 import { exportedSite } from './webBuild';
+import { zoneWhereHourIs } from './zone';
 
 interface Options {
   backend: 'none' | 'cloud' | 'server';
@@ -29,11 +30,6 @@ interface Fixtures {
   server: TestServer;
   world: World;
   app: App;
-}
-
-function zoneWhereHourIs(hour: number) {
-  const behindUtc = ((new Date().getUTCHours() - hour + 36) % 24) - 12;
-  return `Etc/GMT${behindUtc < 0 ? '' : '+'}${behindUtc}`;
 }
 
 export const test = base.extend<Options & Fixtures>({
