@@ -36,14 +36,14 @@ test('a download with the wrong hash sends no byte to the unit', async ({ app, w
   expect(bootloader.received.packets).toBe(0);
 });
 
-test('a drop keeps the old image, and Retry does not start over', async ({ app, world }) => {
+test('a drop keeps the old image, and trying again does not start over', async ({ app, world }) => {
   const { bootloader, state } = await openFirmware({ app, world });
   bootloader.conditions.dropAtBytes = 40_000;
   await app.button('Update').click();
   await expect(app.shown('The connection dropped')).toBeVisible();
   expect(state.firmwareVersion).toBe('1.4.2');
 
-  await app.button('Retry').click();
+  await app.button('Try again').click();
   await expect(app.shown('Updated to 1.10.0')).toBeVisible({ timeout: 60_000 });
   expect(bootloader.received.imageBytes).toBe(firmware.image.length);
 });

@@ -23,7 +23,7 @@ test('alarms of one moment are one mail, in the owner’s language and time zone
   const { subject, text } = await server.mailbox.take(rig.owner.email);
   expect(subject).toBe('Camper: Zu kalt zum Laden');
   expect(text).toMatch(/Störung, Code 214, ausgelöst am 8\. Juni.* 14:00/);
-  expect(text).toContain('Der Ladestand fiel auf 19\u00a0%.');
+  expect(text).toContain('Der Ladezustand fiel auf 19\u00a0%.');
 });
 
 test('no mail goes to an unconfirmed address, or to an owner who turned it off', async () => {

@@ -39,10 +39,10 @@ export function Firmware({ device }: { device: Device }) {
       onPress={() => firmware.cancel(device.id)}
     />
   );
-  // Retry waits for the link itself, which is usually still coming back.
+  // Another try waits for the link itself, which is usually still coming back.
   const start = release && !running && (connected || failed) && (
     <ActionButton
-      label={t(failed ? 'retry' : 'update')}
+      label={t(failed ? 'common:action.retry' : 'update')}
       disabled={known.aheadBytes !== undefined}
       onPress={() => void firmware.update(device.id, release)}
     />
