@@ -6,6 +6,9 @@ export const Fonts = {
   semibold: 'Inter_600SemiBold',
 } as const;
 
+/** Text follows the system's size up to this. Parts with a fixed height set less. */
+export const MAX_TEXT_SCALE = 2;
+
 const type = (fontFamily: string, fontSize: number, lineHeight: number): TextStyle => ({
   fontFamily,
   fontSize,

@@ -1,8 +1,9 @@
 import { SECOND } from '@sunberth/core/clock';
 import { createContext, use, useCallback, useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { AccessibilityInfo, KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
+import { AppText } from '../components/ui/AppText';
 import { Layout } from '../constants/Layout';
 
 const NoticeContext = createContext<(text: string) => void>(() => undefined);
@@ -22,25 +23,36 @@ export function NoticeProvider({ children }: PropsWithChildren) {
   return (
     <NoticeContext value={show}>
       {children}
-      {notice.visible && (
-        <Snackbar
-          key={notice.count}
-          visible
-          role="alert"
-          duration={7 * SECOND}
-          onDismiss={hide}
-          icon="close"
-          onIconPress={hide}
-          iconAccessibilityLabel={t('action.close')}
-          wrapperStyle={styles.wrapper}
-        >
-          {notice.text}
-        </Snackbar>
-      )}
+      {/* It stays mounted, since it learns of the keyboard only as that opens. */}
+      <KeyboardAvoidingView behavior="padding" style={styles.overlay}>
+        {notice.visible && (
+          <Snackbar
+            key={notice.count}
+            visible
+            role="alert"
+            duration={7 * SECOND}
+            onDismiss={hide}
+            icon="close"
+            onIconPress={hide}
+            iconAccessibilityLabel={t('action.close')}
+            wrapperStyle={styles.wrapper}
+            style={styles.bar}
+          >
+            <AppText tone="card">{notice.text}</AppText>
+          </Snackbar>
+        )}
+      </KeyboardAvoidingView>
     </NoticeContext>
   );
 }
 
 const styles = StyleSheet.create({
-  wrapper: { maxWidth: Layout.columnWidth, alignSelf: 'center' },
+  overlay: {
+    position: 'absolute',
+    inset: 0,
+    justifyContent: 'flex-end',
+    pointerEvents: 'box-none',
+  },
+  bar: { borderRadius: Layout.listRadius },
+  wrapper: { position: 'relative', maxWidth: Layout.columnWidth, alignSelf: 'center' },
 });

@@ -1,6 +1,6 @@
 import { Text, type TextProps } from 'react-native';
 import type { Tone } from '../../constants/Colors';
-import { Typography, type TextVariant } from '../../constants/Typography';
+import { MAX_TEXT_SCALE, Typography, type TextVariant } from '../../constants/Typography';
 import { useColors } from '../../context/ThemeContext';
 
 interface Props extends TextProps {
@@ -13,7 +13,7 @@ export function AppText({ variant = 'body', tone = 'text', centered, style, ...r
   const color = useColors()[tone];
   return (
     <Text
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_TEXT_SCALE}
       style={[Typography[variant], { color }, centered && { textAlign: 'center' }, style]}
       {...rest}
     />

@@ -16,6 +16,6 @@ export function Badge({ icon, label, tone }: { icon: IconName; label: string; to
 }
 
 const styles = StyleSheet.create({
-  badge: { flexDirection: 'row', alignItems: 'center', gap: 3, flexShrink: 1, maxWidth: '100%' },
+  badge: { flexDirection: 'row', alignItems: 'center', gap: 4, flexShrink: 1, maxWidth: '100%' },
   label: { flexShrink: 1 },
 });

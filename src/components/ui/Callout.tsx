@@ -4,6 +4,7 @@ import { Layout } from '../../constants/Layout';
 import { useColors } from '../../context/ThemeContext';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
+import { useAnnouncement } from './useAnnouncement';
 
 const KINDS = {
   info: { icon: 'information-outline', tone: 'accent', ground: 'tint' },
@@ -23,9 +24,10 @@ interface Props extends PropsWithChildren {
 export function Callout({ kind, icon, title, text, children }: Props) {
   const look = KINDS[kind];
   const backgroundColor = useColors()[look.ground];
+  useAnnouncement(kind !== 'info' && [title, text].join('\n'));
   return (
     <View style={[styles.callout, { backgroundColor }]}>
-      <View role={kind === 'fault' ? 'alert' : 'status'} aria-live="polite" style={styles.message}>
+      <View role={kind === 'fault' ? 'alert' : 'status'} style={styles.message}>
         <Icon name={icon ?? look.icon} tone={look.tone} />
         <View style={styles.words}>
           {title !== undefined && <AppText variant="strong">{title}</AppText>}

@@ -1,8 +1,9 @@
-import type { PropsWithChildren } from 'react';
+import { useEffect, useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { Dialog } from 'react-native-paper';
 import { Layout } from '../../constants/Layout';
+import { useColors } from '../../context/ThemeContext';
 import { ActionButton } from './ActionButton';
 import { AppText } from './AppText';
 
@@ -19,14 +20,27 @@ interface Props extends PropsWithChildren {
   confirmDisabled?: boolean;
 }
 
+/** iOS drops a modal that opens in the same frame in which another one closes. */
+function useNextFrame() {
+  const [reached, setReached] = useState(false);
+  useEffect(() => {
+    const frame = requestAnimationFrame(() => setReached(true));
+    return () => cancelAnimationFrame(frame);
+  }, []);
+  return reached;
+}
+
 /** Open for as long as it is mounted. A tap beside it does nothing, so typed text is not lost. */
 export function ConfirmDialog(props: Props) {
   const { title, text, confirmLabel, cancelLabel, onConfirm, onCancel, children } = props;
   const { t } = useTranslation();
+  const borderColor = useColors().line;
   return (
     // The modal gives Paper's dialog what it lacks: a role, a name, held focus and a keyboard inset.
     <Modal
+      visible={useNextFrame()}
       transparent
+      supportedOrientations={['portrait', 'landscape']}
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
@@ -34,7 +48,12 @@ export function ConfirmDialog(props: Props) {
     >
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <View style={styles.fill}>
-          <Dialog visible dismissable={false} style={styles.dialog}>
+          <Dialog
+            visible
+            dismissable={false}
+            onDismiss={onCancel}
+            style={[styles.dialog, { borderColor }]}
+          >
             <ScrollView
               tabIndex={0}
               keyboardShouldPersistTaps="handled"
@@ -78,6 +97,7 @@ const styles = StyleSheet.create({
     width: '90%',
     maxWidth: 440,
     maxHeight: '90%',
+    borderWidth: 1,
     borderRadius: Layout.cardRadius,
   },
   content: { gap: Layout.gap, paddingHorizontal: 20, paddingBottom: 4 },

@@ -1,7 +1,7 @@
 import { useState, type Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { Layout } from '../../constants/Layout';
-import { Fonts } from '../../constants/Typography';
+import { Fonts, MAX_TEXT_SCALE } from '../../constants/Typography';
 import { useColors } from '../../context/ThemeContext';
 
 export interface FieldInputProps extends TextInputProps {
@@ -20,9 +20,9 @@ export function FieldInput({ label, invalid, style, onFocus, onBlur, ...rest }: 
     <TextInput
       aria-label={label}
       aria-invalid={invalid}
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_TEXT_SCALE}
       placeholderTextColor={colors.muted}
-      selectionColor={colors.accent}
+      cursorColor={colors.accent}
       onFocus={(event) => {
         setFocused(true);
         onFocus?.(event);

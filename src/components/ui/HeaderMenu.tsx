@@ -1,8 +1,9 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { BackHandler, Platform, StyleSheet, View } from 'react-native';
 import { Menu } from 'react-native-paper';
 import { Layout } from '../../constants/Layout';
+import { useColors } from '../../context/ThemeContext';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
@@ -23,7 +24,19 @@ interface Props {
 
 export function HeaderMenu({ items, icon = 'dots-vertical', label }: Props) {
   const { t } = useTranslation();
+  const borderColor = useColors().line;
   const [open, setOpen] = useState(false);
+
+  // Paper closes the menu on Android's back button, but lets the same press leave the screen too.
+  useEffect(() => {
+    if (!open || Platform.OS !== 'android') return;
+    const listening = BackHandler.addEventListener('hardwareBackPress', () => {
+      setOpen(false);
+      return true;
+    });
+    return () => listening.remove();
+  }, [open]);
+
   const anchor = (
     <IconButton
       icon={icon}
@@ -45,7 +58,7 @@ export function HeaderMenu({ items, icon = 'dots-vertical', label }: Props) {
       anchorPosition="bottom"
       onDismiss={() => setOpen(false)}
       overlayAccessibilityLabel={t('action.close')}
-      contentStyle={styles.menu}
+      contentStyle={[styles.menu, { borderColor }]}
     >
       <View role="menu">
         {items.map(
@@ -70,12 +83,13 @@ export function HeaderMenu({ items, icon = 'dots-vertical', label }: Props) {
 }
 
 const styles = StyleSheet.create({
-  menu: { borderRadius: Layout.listRadius, maxWidth: 300 },
+  menu: { borderWidth: 1, borderRadius: Layout.listRadius, maxWidth: 300 },
   item: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: Layout.gap,
     paddingHorizontal: Layout.gutter,
+    paddingVertical: 8,
   },
   label: { flexShrink: 1 },
 });

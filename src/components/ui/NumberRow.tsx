@@ -1,25 +1,20 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useColors } from '../../context/ThemeContext';
 import { AppText } from './AppText';
 import { FieldInput, type FieldInputProps } from './FieldInput';
+import { FieldNote, type FieldNoteProps } from './FieldNote';
 import { Row } from './Row';
+import { useTextScale } from './useTextScale';
 
-interface Props extends Omit<FieldInputProps, 'invalid'> {
+interface Props extends Omit<FieldInputProps, 'invalid'>, FieldNoteProps {
   unit: string;
   /** A line on what the number does. */
   description?: string;
-  /** Its range, for instance. */
-  hint?: string;
-  /** Takes the hint's place. */
-  error?: string;
 }
 
 /** A row whose control is a number with its unit. The text is handed on as typed. */
 export function NumberRow({ unit, description, hint, error, ...input }: Props) {
-  const { fontScale } = useWindowDimensions();
-  const box = { backgroundColor: useColors().canvas, width: 76 * Math.min(fontScale, 2) };
-  const invalid = error !== undefined;
-  const note = error ?? hint;
+  const box = { backgroundColor: useColors().canvas, width: 76 * useTextScale() };
   const caption = (
     <>
       {description !== undefined && (
@@ -27,15 +22,7 @@ export function NumberRow({ unit, description, hint, error, ...input }: Props) {
           {description}
         </AppText>
       )}
-      {note !== undefined && (
-        <AppText
-          variant="caption"
-          tone={invalid ? 'fault' : 'muted'}
-          role={invalid ? 'alert' : undefined}
-        >
-          {note}
-        </AppText>
-      )}
+      <FieldNote hint={hint} error={error} />
     </>
   );
   return (
@@ -43,8 +30,11 @@ export function NumberRow({ unit, description, hint, error, ...input }: Props) {
       <View style={styles.control}>
         <FieldInput
           inputMode="decimal"
+          // Without it, the number pad of iOS has no key that closes it.
+          enterKeyHint="done"
           selectTextOnFocus
-          invalid={invalid}
+          invalid={error !== undefined}
+          accessibilityHint={error ?? hint}
           style={[styles.input, box]}
           {...input}
         />
@@ -57,5 +47,5 @@ export function NumberRow({ unit, description, hint, error, ...input }: Props) {
 const styles = StyleSheet.create({
   control: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   input: { textAlign: 'center', paddingHorizontal: 4 },
-  unit: { minWidth: 28 },
+  unit: { minWidth: 36 },
 });

@@ -6,6 +6,7 @@ import { useLayout } from '../../hooks/useLayout';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
+import { useTextScale } from './useTextScale';
 
 interface Props extends Omit<ComponentProps<typeof Touchable>, 'children'> {
   label: string;
@@ -26,23 +27,27 @@ export function Row(props: Props) {
   const { chevron = true, style, ...touch } = rest;
   const { cramped } = useLayout();
   const rowStyle = [styles.row, cramped && styles.cramped, style];
+  const note =
+    typeof caption === 'string' ? (
+      <AppText variant="caption" tone={captionTone}>
+        {caption}
+      </AppText>
+    ) : (
+      caption
+    );
+  const noteBelow = cramped && Boolean(caption && children) && !leading && !touch.onPress;
   const content = (
     <>
       {leading}
       <View style={styles.body}>
-        <View style={styles.words}>
+        <View style={[styles.words, { flexBasis: 100 * useTextScale() }]}>
           <AppText variant={leading ? 'strong' : 'label'} tone={labelTone}>
             {label}
           </AppText>
-          {typeof caption === 'string' ? (
-            <AppText variant="caption" tone={captionTone}>
-              {caption}
-            </AppText>
-          ) : (
-            caption
-          )}
+          {!noteBelow && note}
         </View>
         {children}
+        {noteBelow && <View style={styles.below}>{note}</View>}
       </View>
     </>
   );
@@ -60,7 +65,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: Layout.gap,
-    minHeight: 58,
+    minHeight: 52,
     paddingHorizontal: 14,
     paddingVertical: 10,
   },
@@ -75,5 +80,6 @@ const styles = StyleSheet.create({
     columnGap: 8,
     rowGap: 6,
   },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 100, gap: 1 },
+  words: { flexGrow: 1, flexShrink: 1, gap: 1 },
+  below: { width: '100%' },
 });

@@ -1,13 +1,16 @@
-import { useRef, type RefObject } from 'react';
+import { useRef, useState, type RefObject } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
 import { Layout } from '../../constants/Layout';
 import { useColors } from '../../context/ThemeContext';
 import { NO_VALUE } from '../../services/language/formatter';
 import { AppText } from './AppText';
+import { ConfirmDialog } from './ConfirmDialog';
 import { Icon } from './Icon';
 import type { ChoiceProps } from './Segmented';
 import { Touchable } from './Touchable';
+import { useTextScale } from './useTextScale';
 
 interface Props<Value> extends ChoiceProps<Value> {
   placeholder?: string;
@@ -21,7 +24,9 @@ interface Props<Value> extends ChoiceProps<Value> {
  */
 export function Select<Value>(props: Props<Value>) {
   const { label, options, value, onChange, placeholder = NO_VALUE, invalid, disabled } = props;
+  const { t } = useTranslation();
   const colors = useColors();
+  const [inDialog, setInDialog] = useState(false);
   // The library's types are older than React 19's nullable refs.
   const dropdown = useRef<IDropdownRef>(null) as RefObject<IDropdownRef>;
   const chosen = options.find((option) => option.value === value)?.label ?? placeholder;
@@ -29,6 +34,7 @@ export function Select<Value>(props: Props<Value>) {
 
   function choose(option: { value: Value }) {
     dropdown.current?.close();
+    setInDialog(false);
     onChange(option.value);
   }
 
@@ -38,6 +44,8 @@ export function Select<Value>(props: Props<Value>) {
       aria-expanded={open}
       disabled={disabled}
       onPress={() => dropdown.current?.open()}
+      // VoiceOver takes the library's list for one element, and cannot reach its items.
+      onAccessibilityTap={() => setInDialog(!disabled)}
       style={[styles.line, styles.button, { borderColor }]}
     >
       <AppText style={styles.label}>{chosen}</AppText>
@@ -51,6 +59,7 @@ export function Select<Value>(props: Props<Value>) {
 
   const renderItem = (option: (typeof options)[number]) => (
     <Touchable
+      key={option.label}
       role="radio"
       aria-checked={option.value === value}
       onPress={() => choose(option)}
@@ -62,30 +71,45 @@ export function Select<Value>(props: Props<Value>) {
   );
 
   return (
-    <Dropdown
-      ref={dropdown}
-      // The library writes to its items.
-      data={options.map((option) => ({ ...option }))}
-      labelField="label"
-      valueField="label"
-      itemAccessibilityLabelField="none"
-      disable={disabled}
-      onChange={choose}
-      autoScroll={false}
-      maxHeight={7.5 * Layout.touchTarget}
-      renderLeftIcon={renderButton}
-      renderRightIcon={() => null}
-      renderItem={renderItem}
-      style={styles.select}
-      placeholderStyle={styles.hidden}
-      selectedTextStyle={styles.hidden}
-      containerStyle={[styles.list, { backgroundColor: colors.card, borderColor: colors.muted }]}
-    />
+    <>
+      <Dropdown
+        ref={dropdown}
+        // The library writes to its items.
+        data={options.map((option) => ({ ...option }))}
+        labelField="label"
+        valueField="label"
+        itemAccessibilityLabelField="none"
+        disable={disabled}
+        onChange={choose}
+        autoScroll={false}
+        inverted={false}
+        mode="auto"
+        flatListProps={{ role: 'radiogroup', accessibilityLabel: label }}
+        maxHeight={7.5 * Layout.touchTarget}
+        renderLeftIcon={renderButton}
+        renderRightIcon={() => null}
+        renderItem={renderItem}
+        style={{ minWidth: Math.min(156 * useTextScale(), 240), maxWidth: '100%' }}
+        placeholderStyle={styles.hidden}
+        selectedTextStyle={styles.hidden}
+        containerStyle={[styles.list, { backgroundColor: colors.card, borderColor: colors.muted }]}
+      />
+      {inDialog && (
+        <ConfirmDialog
+          title={label}
+          confirmLabel={t('action.close')}
+          cancelLabel={null}
+          onConfirm={() => setInDialog(false)}
+          onCancel={() => setInDialog(false)}
+        >
+          {options.map(renderItem)}
+        </ConfirmDialog>
+      )}
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  select: { minWidth: 156, maxWidth: '100%' },
   line: {
     flexDirection: 'row',
     alignItems: 'center',

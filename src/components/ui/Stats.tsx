@@ -22,6 +22,6 @@ export function Stat({ value, label, tone }: { value: string; label: string; ton
 }
 
 const styles = StyleSheet.create({
-  stats: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 4, rowGap: 10 },
+  stats: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8, rowGap: 10 },
   stat: { flexGrow: 1, minWidth: '28%', maxWidth: '100%' },
 });

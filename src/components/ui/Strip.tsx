@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import type { Tone } from '../../constants/Colors';
-import { Layout } from '../../constants/Layout';
 import { useColors } from '../../context/ThemeContext';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
+import { usePagePadding } from './Page';
 
 interface Props {
   icon?: IconName;
@@ -16,8 +16,10 @@ interface Props {
 export function Strip({ icon, label, detail, tone = 'text' }: Props) {
   const colors = useColors();
   const warns = tone === 'warning';
+  const backgroundColor = warns ? colors.warningTint : colors.line;
+  const { paddingHorizontal } = usePagePadding(true);
   return (
-    <View style={[styles.strip, { backgroundColor: warns ? colors.warningTint : colors.line }]}>
+    <View style={[styles.strip, { backgroundColor, paddingHorizontal }]}>
       <View role="status" aria-live="polite" style={styles.state}>
         {icon && <Icon name={icon} size={16} tone={tone} />}
         <AppText variant="captionStrong" tone={tone} style={styles.label}>
@@ -36,8 +38,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
-    columnGap: Layout.gap,
-    paddingHorizontal: Layout.gutter,
+    columnGap: 8,
     paddingVertical: 10,
   },
   state: { flexDirection: 'row', alignItems: 'center', gap: 5, flexShrink: 1 },

@@ -3,18 +3,14 @@ import { StyleSheet, View } from 'react-native';
 import { Layout } from '../../constants/Layout';
 import { AppText } from './AppText';
 import { FieldInput, type FieldInputProps } from './FieldInput';
+import { FieldNote, type FieldNoteProps } from './FieldNote';
 
-interface Props extends Omit<FieldInputProps, 'invalid'> {
-  hint?: string;
-  /** Takes the hint's place. */
-  error?: string;
+interface Props extends Omit<FieldInputProps, 'invalid'>, FieldNoteProps {
   /** An icon button inside the box, at the right. */
   trailing?: ReactNode;
 }
 
 export function TextField({ hint, error, trailing, style, ...input }: Props) {
-  const invalid = error !== undefined;
-  const note = error ?? hint;
   return (
     <View style={styles.field}>
       <AppText variant="captionStrong" aria-hidden>
@@ -22,21 +18,14 @@ export function TextField({ hint, error, trailing, style, ...input }: Props) {
       </AppText>
       <View style={styles.box}>
         <FieldInput
-          invalid={invalid}
+          invalid={error !== undefined}
+          accessibilityHint={error ?? hint}
           style={[Boolean(trailing) && styles.shortened, style]}
           {...input}
         />
         <View style={styles.trailing}>{trailing}</View>
       </View>
-      {note !== undefined && (
-        <AppText
-          variant="caption"
-          tone={invalid ? 'fault' : 'muted'}
-          role={invalid ? 'alert' : undefined}
-        >
-          {note}
-        </AppText>
-      )}
+      <FieldNote hint={hint} error={error} />
     </View>
   );
 }
