@@ -4,6 +4,7 @@ import { Fonts } from './Typography';
 
 export const ChartLayout = {
   height: 196,
+  tabletHeight: 280,
   /** Room for the unit above, the values to the left and the times below. */
   padding: { top: 26, right: 4, bottom: 26, left: 40 },
 } as const;

@@ -7,8 +7,23 @@ import { IconButton } from '../components/ui/IconButton';
 import { Logo } from '../components/ui/Logo';
 import { Layout } from '../constants/Layout';
 import { useColors } from '../context/ThemeContext';
+import { useDevice, useDeviceName } from '../hooks/useDevice';
 
-export function Header({ back, navigation, options }: NativeStackHeaderProps) {
+/** A dashboard has the name as its title, and Tonight can be about a whole rig. */
+const WITHOUT_SUBTITLE = ['Dashboard', 'Tonight'];
+
+function DeviceName({ route: { name, params = {} } }: Pick<NativeStackHeaderProps, 'route'>) {
+  const device = useDevice('deviceId' in params ? String(params.deviceId) : undefined);
+  const nameOf = useDeviceName();
+  if (!device || WITHOUT_SUBTITLE.includes(name)) return null;
+  return (
+    <AppText variant="small" tone="onHeader" numberOfLines={1} maxFontSizeMultiplier={1.3} centered>
+      {nameOf(device)}
+    </AppText>
+  );
+}
+
+export function Header({ back, navigation, options, route }: NativeStackHeaderProps) {
   const { t } = useTranslation();
   const { top, left, right } = useSafeAreaInsets();
   const backgroundColor = useColors().header;
@@ -29,16 +44,19 @@ export function Header({ back, navigation, options }: NativeStackHeaderProps) {
             </View>
           )}
         </View>
-        <AppText
-          variant="title"
-          tone="onHeader"
-          role="heading"
-          numberOfLines={1}
-          maxFontSizeMultiplier={1.3}
-          style={styles.title}
-        >
-          {options.title}
-        </AppText>
+        <View style={styles.title}>
+          <AppText
+            variant="title"
+            tone="onHeader"
+            role="heading"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.3}
+            centered
+          >
+            {options.title}
+          </AppText>
+          <DeviceName route={route} />
+        </View>
         <View style={[styles.side, styles.actions]}>{options.headerRight?.({})}</View>
       </View>
     </View>

@@ -2,15 +2,26 @@ import { AccountSettings } from '../components/Account/AccountSettings';
 import { NotificationsSection } from '../components/Notifications/NotificationsSection';
 import { DisplaySettings } from '../components/Settings/DisplaySettings';
 import { HelpLinks } from '../components/Settings/HelpLinks';
+import { Columns } from '../components/ui/Columns';
 import { Page } from '../components/ui/Page';
 
 export function SettingsScreen() {
   return (
-    <Page>
-      <AccountSettings />
-      <DisplaySettings />
-      <NotificationsSection />
-      <HelpLinks />
+    <Page wide>
+      <Columns
+        first={
+          <>
+            <AccountSettings />
+            <NotificationsSection />
+          </>
+        }
+        second={
+          <>
+            <DisplaySettings />
+            <HelpLinks />
+          </>
+        }
+      />
     </Page>
   );
 }

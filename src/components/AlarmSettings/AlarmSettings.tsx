@@ -4,7 +4,6 @@ import { useSignedIn } from '../../hooks/useSignedIn';
 import { useStatus } from '../../hooks/useStatus';
 import { useAppNavigation } from '../../navigation/routes';
 import type { Device } from '../../services/devices/device';
-import { DeviceLabel } from '../Alarms/DeviceLabel';
 import { PrefsSection } from '../Notifications/PrefsSection';
 import { usePref } from '../Notifications/usePref';
 import { ActionButton } from '../ui/ActionButton';
@@ -41,7 +40,6 @@ export function AlarmSettings({ device }: { device: Device }) {
 
   return (
     <Page>
-      <DeviceLabel device={device} />
       {hasCharge ? (
         <BatteryLevels device={device} />
       ) : (

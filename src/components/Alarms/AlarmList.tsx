@@ -19,7 +19,6 @@ import { usePagePadding } from '../ui/Page';
 import { RowGroup } from '../ui/RowGroup';
 import { Section } from '../ui/Section';
 import { AlarmItem } from './AlarmItem';
-import { DeviceLabel } from './DeviceLabel';
 import { NoneActive } from './NoneActive';
 import { useAlarmPages } from './useAlarmPages';
 import { useAlarms } from './useAlarms';
@@ -58,7 +57,6 @@ export function AlarmList({ device }: { device: Device }) {
 
   const head = (
     <View style={styles.head}>
-      <DeviceLabel device={device} />
       <Section icon="bell-ring-outline" title={t('active')}>
         {active.length === 0 && <NoneActive watcher={watcher} />}
         <RowGroup>

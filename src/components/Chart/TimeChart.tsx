@@ -4,6 +4,7 @@ import Svg from 'react-native-svg';
 import { VictoryAxis, VictoryChart, VictoryLabel } from 'victory-native';
 import { axisStyles, ChartLayout } from '../../constants/Charts';
 import { useColors } from '../../context/ThemeContext';
+import { useLayout } from '../../hooks/useLayout';
 import { AppText } from '../ui/AppText';
 
 interface Props extends PropsWithChildren {
@@ -22,7 +23,7 @@ interface Props extends PropsWithChildren {
   over?: ReactNode;
 }
 
-const { height, padding } = ChartLayout;
+const { padding } = ChartLayout;
 /** A label this near the end of the time axis would be cut off if it were centred. */
 const EDGE = 0.06;
 
@@ -30,6 +31,7 @@ const EDGE = 0.06;
 export function TimeChart(props: Props) {
   const { summary, unit, from, to, timeTicks, valueTicks, under, over, children } = props;
   const axes = axisStyles(useColors());
+  const height = useLayout().wide ? ChartLayout.tabletHeight : ChartLayout.height;
   const [width, setWidth] = useState(0);
 
   function anchorOf({ index }: { index?: number | string }) {

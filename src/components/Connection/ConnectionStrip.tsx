@@ -7,6 +7,7 @@ export function ConnectionStrip({ device }: { device: Device }) {
   const { t } = useTranslation('devices');
   const { state, icon, online, stale, source, age } = useConnectionLook(device);
   const label = t(`strip.${state}`);
+  if (device.type === 'other') return <Strip icon={icon} label={label} />;
   if (age === undefined) return <Strip icon={icon} label={label} detail={t('strip.noValues')} />;
   if (online && !stale) {
     return <Strip tone="accent" icon={icon} label={label} detail={t('strip.updated', { age })} />;

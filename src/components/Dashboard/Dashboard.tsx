@@ -23,10 +23,20 @@ import { FeatureTiles } from './FeatureTiles';
 import { LAYOUTS, placedKeys, type DashboardLayout } from './layouts';
 import { MainCard } from './MainCard';
 import { ReadingRows } from './ReadingRows';
+import { RemoteSetup } from './RemoteSetup';
 import { Tanks } from './Tanks';
 
 function Readings({ device, layout }: { device: Device; layout: DashboardLayout }) {
   const placed = placedKeys(layout);
+  const hasSwitches = device.capabilities.includes('switches');
+  // On a tablet the tiles go in whichever column is the shorter.
+  const isBrief = !hasSwitches && layout.rows.length <= 3;
+  const features = (
+    <>
+      <UpdateNotice device={device} />
+      <FeatureTiles device={device} />
+    </>
+  );
   return (
     <Columns
       first={
@@ -34,16 +44,17 @@ function Readings({ device, layout }: { device: Device; layout: DashboardLayout 
           <AlarmBanner deviceId={device.id} />
           <MainCard deviceId={device.id} layout={layout} />
           <OfflineCause device={device} />
-          {device.capabilities.includes('switches') && <SwitchTiles device={device} />}
+          {hasSwitches && <SwitchTiles device={device} />}
           <Tanks deviceId={device.id} />
           <ReadingRows deviceId={device.id} keys={layout.rows} />
+          {isBrief && features}
         </>
       }
       second={
         <>
-          <UpdateNotice device={device} />
-          <FeatureTiles device={device} />
+          {!isBrief && features}
           <RowGroup>{countsCharge(device) && <TonightRow deviceId={device.id} />}</RowGroup>
+          <RemoteSetup device={device} />
           <Details device={device} keys={VALUE_KEYS.filter((key) => !placed.includes(key))} />
         </>
       }

@@ -16,7 +16,7 @@ export function Details({ device, keys }: { device: Device; keys: ValueKey[] }) 
       <ReadingRows deviceId={device.id} keys={keys}>
         {FACTS.filter((fact) => device[fact]).map((fact) => (
           <Row key={fact} label={t(`details.${fact}`)}>
-            <AppText tone="muted" selectable>
+            <AppText variant={fact === 'serial' ? 'caption' : 'body'} tone="muted" selectable>
               {device[fact]}
             </AppText>
           </Row>

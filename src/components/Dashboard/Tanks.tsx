@@ -2,6 +2,7 @@ import { FRESH_TANK_LOW_PCT, WASTE_TANK_FULL_PCT } from '@sunberth/core/alarms/r
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../hooks/useFormat';
+import { useLayout } from '../../hooks/useLayout';
 import { useStatus } from '../../hooks/useStatus';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
@@ -12,6 +13,7 @@ import { useReportedKeys } from './useReading';
 function Tank({ deviceId, tank }: { deviceId: string; tank: (typeof TANKS)[number] }) {
   const { t } = useTranslation(['dashboard', 'common']);
   const format = useFormat();
+  const { cramped } = useLayout();
   const { level, stale } = useStatus(deviceId, ({ sample, stale }) => {
     const exact = sample?.values[tank];
     return { level: exact && Math.round(exact), stale };
@@ -22,7 +24,7 @@ function Tank({ deviceId, tank }: { deviceId: string; tank: (typeof TANKS)[numbe
   const needsCare = fresh ? level <= FRESH_TANK_LOW_PCT : level >= WASTE_TANK_FULL_PCT;
   return (
     <View style={styles.tank}>
-      <View style={styles.words}>
+      <View style={!cramped && styles.words}>
         <AppText variant="caption" tone="muted">
           {t(`tank.${tank}`)}
         </AppText>

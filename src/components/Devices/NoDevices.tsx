@@ -5,7 +5,6 @@ import { usePreference } from '../../hooks/usePreference';
 import { useSignedIn } from '../../hooks/useSignedIn';
 import { useAppNavigation } from '../../navigation/routes';
 import { ActionButton } from '../ui/ActionButton';
-import { Callout } from '../ui/Callout';
 import { EmptyState } from '../ui/EmptyState';
 import { Page } from '../ui/Page';
 import { RowGroup } from '../ui/RowGroup';
@@ -30,11 +29,17 @@ export function NoDevices() {
       </Page>
     );
   }
+  if (list === 'failed') {
+    return (
+      <Page>
+        <EmptyState icon="cloud-off-outline" title={t('list.noServer')} text={t('list.notLoaded')}>
+          <AddButtons />
+        </EmptyState>
+      </Page>
+    );
+  }
   return (
     <Page>
-      {list === 'failed' && (
-        <Callout kind="warning" icon="cloud-off-outline" text={t('list.notLoaded')} />
-      )}
       <EmptyState
         icon="rv-truck"
         title={t('list.empty')}

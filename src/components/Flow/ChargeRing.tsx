@@ -44,6 +44,7 @@ export const ChargeRing = memo(function ChargeRing({ socPct, size, stale }: Prop
       <Figure
         variant={size < 110 ? 'figureLarge' : 'figureHero'}
         tone={stale ? 'muted' : 'text'}
+        maxScale={size < 110 ? 1.2 : 1}
         {...format.quantity('socPct', socPct)}
       />
     </View>

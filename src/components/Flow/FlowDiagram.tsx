@@ -20,8 +20,14 @@ export function FlowDiagram({ values, stale }: Props) {
     flow in values && (values[flow] !== 0 || flow === 'solarW' || flow === 'loadW');
   const nodes = (...flows: Flow[]) => (
     <View style={flows.some(isDrawn) ? styles.side : styles.margin}>
-      {flows.filter(isDrawn).map((flow) => (
-        <FlowNode key={flow} flow={flow} watts={values[flow]} stale={stale} />
+      {flows.filter(isDrawn).map((flow, index, { length }) => (
+        <FlowNode
+          key={flow}
+          flow={flow}
+          watts={values[flow]}
+          stale={stale}
+          tilt={40 * ((length - 1) / 2 - index)}
+        />
       ))}
     </View>
   );

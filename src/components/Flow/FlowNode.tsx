@@ -20,10 +20,12 @@ interface Props {
   flow: keyof typeof FLOW_LOOKS;
   watts: number | undefined;
   stale: boolean;
+  /** Turns the arrow towards the battery, in degrees. */
+  tilt: number;
 }
 
 /** A source or the loads, with the arrow that joins it to the battery. */
-export const FlowNode = memo(function FlowNode({ flow, watts, stale }: Props) {
+export const FlowNode = memo(function FlowNode({ flow, watts, stale, tilt }: Props) {
   const { t } = useTranslation();
   const colors = useColors();
   const { cramped } = useLayout();
@@ -39,6 +41,7 @@ export const FlowNode = memo(function FlowNode({ flow, watts, stale }: Props) {
         <Figure
           variant={long ? 'figure' : 'figureLarge'}
           tone={stale ? 'muted' : 'text'}
+          maxScale={cramped ? 1.1 : 1}
           {...quantity}
         />
         <AppText variant="caption" tone="muted" maxFontSizeMultiplier={1.2} centered>
@@ -49,6 +52,7 @@ export const FlowNode = memo(function FlowNode({ flow, watts, stale }: Props) {
         aria-hidden
         width={cramped ? 12 : 26}
         height={14}
+        style={{ transform: [{ translateY: tilt / 3 }, { rotate: `${tilt}deg` }] }}
         viewBox={cramped ? '14 0 12 14' : '0 0 26 14'}
       >
         <Path d="M3 7h18" strokeDasharray={[1.5, 4.5]} strokeLinecap="round" {...stroke} />

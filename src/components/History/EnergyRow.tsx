@@ -7,6 +7,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { AppText } from '../ui/AppText';
 import { Figure } from '../ui/Figure';
 import { Touchable } from '../ui/Touchable';
+import { useTextScale } from '../ui/useTextScale';
 
 interface Bar {
   /** What a screen reader calls it. */
@@ -32,6 +33,7 @@ export function EnergyRow({ label, shortfall, bars, fullWh, onPress }: Props) {
   const { t } = useTranslation('history');
   const colors = useColors();
   const format = useFormat();
+  const scale = useTextScale();
   const measured = bars.flatMap(({ wh, ...bar }) =>
     wh === undefined ? [] : { ...bar, share: wh / (fullWh || 1), ...format.energy(wh) },
   );
@@ -43,7 +45,7 @@ export function EnergyRow({ label, shortfall, bars, fullWh, onPress }: Props) {
 
   const content = (
     <>
-      <View style={styles.words}>
+      <View style={[styles.words, { minWidth: 104 * scale }]}>
         <AppText>{label}</AppText>
         {!isEmpty && shortfall !== undefined && (
           <AppText variant="small" tone="muted">
@@ -51,7 +53,7 @@ export function EnergyRow({ label, shortfall, bars, fullWh, onPress }: Props) {
           </AppText>
         )}
       </View>
-      <View style={styles.bars}>
+      <View style={[styles.bars, { flexBasis: 120 * scale }]}>
         {isEmpty && (
           <AppText variant="caption" tone="muted">
             {t('noData')}
@@ -68,7 +70,7 @@ export function EnergyRow({ label, shortfall, bars, fullWh, onPress }: Props) {
                 ]}
               />
             </View>
-            <View style={styles.figure}>
+            <View style={[styles.figure, { minWidth: 88 * scale }]}>
               <Figure number={sign + number} unit={unit} />
             </View>
           </View>
@@ -92,16 +94,18 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 6,
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    columnGap: 6,
     minHeight: Layout.touchTarget,
     paddingHorizontal: 14,
     paddingVertical: 5,
   },
-  words: { width: '34%', minWidth: 104 },
-  bars: { flex: 1 },
+  words: { width: '34%' },
+  bars: { flexGrow: 1 },
   line: { flexDirection: 'row', alignItems: 'center' },
   track: { flex: 1 },
   bar: { height: 12, minWidth: 2, borderRadius: 6 },
   pale: { opacity: 0.5 },
-  figure: { minWidth: 88, alignItems: 'flex-end' },
+  figure: { alignItems: 'flex-end' },
 });

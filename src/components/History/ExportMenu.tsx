@@ -28,7 +28,7 @@ export function ExportMenu({ device, view }: { device: Device; view: HistoryView
 
   const items = exportsOf(view).map((kind) => ({
     icon: ICONS[kind],
-    label: t(`export.${kind}`),
+    label: `${t(`export.${kind}`)} (CSV)`,
     onPress: () => void share(kind),
   }));
   return (

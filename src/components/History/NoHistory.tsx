@@ -37,6 +37,10 @@ export function NoHistory({ device, state, onRetry }: Props) {
   }
   // After a failed download we do not know that there is no history.
   if (failed) return null;
-  const text = t(offline ? 'empty.offline' : 'empty.waiting');
-  return <EmptyState icon="chart-line" title={t('empty.title')} text={text} />;
+  if (offline) {
+    return (
+      <EmptyState icon="cloud-off-outline" title={t('empty.notHere')} text={t('empty.offline')} />
+    );
+  }
+  return <EmptyState icon="chart-line" title={t('empty.title')} text={t('empty.waiting')} />;
 }

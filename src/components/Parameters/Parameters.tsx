@@ -64,7 +64,7 @@ export function Parameters({ device }: { device: Device }) {
   const { reading, editable } = form;
   useHeaderActions(editable && <ParametersMenu model={device.model} form={form} />);
   return (
-    <Page top={<AgeStrip form={form} />} bottom={editable && <SaveBar form={form} />}>
+    <Page wide top={<AgeStrip form={form} />} bottom={editable && <SaveBar form={form} />}>
       <SafetyNote />
       <Obstacle device={device} form={form} />
       {reading && reading.settings.length > 0 && !reading.systemV && <SystemVoltage form={form} />}

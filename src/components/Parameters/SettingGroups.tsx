@@ -1,7 +1,9 @@
 import { chemistriesFor } from '@sunberth/core/parameters/chemistry';
 import { SETTING_KINDS, type SettingGroup } from '@sunberth/core/profiles/settings';
+import { minIndex } from 'd3-array';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../context/ServicesContext';
+import { Columns } from '../ui/Columns';
 import type { IconName } from '../ui/Icon';
 import { Row } from '../ui/Row';
 import { RowGroup } from '../ui/RowGroup';
@@ -46,29 +48,37 @@ function ChemistryRow({ form }: { form: ParameterForm }) {
   );
 }
 
-export function SettingGroups({ form }: { form: ParameterForm }) {
+function Group({ group, form }: { group: SettingGroup; form: ParameterForm }) {
   const { t } = useTranslation('parameters');
   const { review, systemV } = form;
-  return GROUPS.map((group) => {
-    const fields = review.fields.filter(({ setting }) => setting.group === group);
-    if (fields.length === 0) return null;
-    const showsSystemV = group === 'charging' && fields.some(({ setting }) => setting.unit === 'V');
-    return (
-      <Section
-        key={group}
-        icon={GROUP_ICONS[group]}
-        title={t(`group.${group}`)}
-        caption={showsSystemV ? t('systemV.caption', { systemV }) : undefined}
-      >
-        <RowGroup>
-          {fields.map((field) => [
-            <SettingRow key={field.setting.key} field={field} form={form} />,
-            field.setting.key === 'batteryType' && review.asksChemistry && (
-              <ChemistryRow key="chemistry" form={form} />
-            ),
-          ])}
-        </RowGroup>
-      </Section>
-    );
-  });
+  const fields = review.fields.filter(({ setting }) => setting.group === group);
+  if (fields.length === 0) return null;
+  const showsSystemV = group === 'charging' && fields.some(({ setting }) => setting.unit === 'V');
+  return (
+    <Section
+      icon={GROUP_ICONS[group]}
+      title={t(`group.${group}`)}
+      caption={showsSystemV ? t('systemV.caption', { systemV }) : undefined}
+    >
+      <RowGroup>
+        {fields.map((field) => [
+          <SettingRow key={field.setting.key} field={field} form={form} />,
+          field.setting.key === 'batteryType' && review.asksChemistry && (
+            <ChemistryRow key="chemistry" form={form} />
+          ),
+        ])}
+      </RowGroup>
+    </Section>
+  );
+}
+
+export function SettingGroups({ form }: { form: ParameterForm }) {
+  const places = form.review.fields.map(({ setting }) => GROUPS.indexOf(setting.group));
+  if (places.length === 0) return null;
+  // The first column ends with the group that leaves the two most alike in length.
+  const split = minIndex(GROUPS, (_, index) =>
+    Math.abs(places.filter((place) => place <= index).length - places.length / 2),
+  );
+  const groups = GROUPS.map((group) => <Group key={group} group={group} form={form} />);
+  return <Columns first={groups.slice(0, split + 1)} second={groups.slice(split + 1)} />;
 }

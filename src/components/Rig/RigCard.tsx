@@ -34,7 +34,8 @@ export function RigAge({ rig }: { rig: Rig }) {
   const format = useFormat();
   const lastSeen = useDerived(telemetry.store, () => {
     const { stale, at } = rigs.picture(rig);
-    return stale ? at : 'now';
+    const offline = rig.deviceIds.every((id) => telemetry.status(id).connection === 'offline');
+    return stale || offline ? at : 'now';
   });
   const age = useClock((now) => typeof lastSeen === 'number' && format.ago(now - lastSeen));
   if (lastSeen === 'now') return <Badge icon="access-point" tone="accent" label={t('live')} />;

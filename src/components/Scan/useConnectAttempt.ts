@@ -22,8 +22,11 @@ export function useConnectAttempt() {
     const { deviceId, problem } = await devices.add(advert, signal);
     if (signal.aborted) return;
     running.current = null;
-    if (deviceId) navigation.replace('Dashboard', { deviceId });
-    else setAttempt({ advert, problem });
+    if (!deviceId) return setAttempt({ advert, problem });
+    // A screen of this very device may have sent the owner here to connect it.
+    const { params } = navigation.getState().routes.at(-2) ?? {};
+    if (params && 'deviceId' in params && params.deviceId === deviceId) navigation.goBack();
+    else navigation.replace('Dashboard', { deviceId });
   }
 
   return { attempt, connectingId, connect: (advert: Advert) => void connect(advert) };

@@ -42,13 +42,20 @@ export function ChannelDialog({ look, onSave, onClose }: Props) {
             aria-label={t(`channel.icons.${key}`)}
             aria-checked={key === icon}
             onPress={() => setIcon(key)}
-            style={[styles.icon, { backgroundColor: key === icon ? colors.accent : colors.canvas }]}
+            style={styles.cell}
           >
-            <Icon
-              name={CHANNEL_ICONS[key].glyph}
-              size={26}
-              tone={key === icon ? 'onAccent' : 'text'}
-            />
+            <View
+              style={[
+                styles.icon,
+                { backgroundColor: key === icon ? colors.accent : colors.canvas },
+              ]}
+            >
+              <Icon
+                name={CHANNEL_ICONS[key].glyph}
+                size={26}
+                tone={key === icon ? 'onAccent' : 'text'}
+              />
+            </View>
           </Touchable>
         ))}
       </View>
@@ -57,9 +64,10 @@ export function ChannelDialog({ look, onSave, onClose }: Props) {
 }
 
 const styles = StyleSheet.create({
-  icons: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  icons: { flexDirection: 'row', flexWrap: 'wrap', margin: -3 },
+  cell: { width: '20%', height: 54, padding: 3 },
   icon: {
-    width: '17.5%',
+    flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: Layout.listRadius,

@@ -7,15 +7,20 @@ import { Icon } from '../ui/Icon';
 import { Spinner } from '../ui/Spinner';
 import { ToggleMark } from '../ui/Toggle';
 import { Touchable } from '../ui/Touchable';
+import { useTextScale } from '../ui/useTextScale';
 import { CHANNEL_ICONS } from './channelIcons';
 import { useChannel } from './useChannel';
 
 function SwitchTile({ device, index }: { device: Device; index: number }) {
   const { name, icon, on, pending, disabled, stateText, control } = useChannel(device, index);
   const { tint } = useColors();
+  const flexBasis = useTextScale() > 1.4 ? '100%' : '40%';
   const lit = on && !disabled;
   return (
-    <Touchable {...control} style={[useCardStyle(), styles.tile, lit && { backgroundColor: tint }]}>
+    <Touchable
+      {...control}
+      style={[useCardStyle(), styles.tile, { flexBasis }, lit && { backgroundColor: tint }]}
+    >
       <View style={styles.top}>
         <Icon name={CHANNEL_ICONS[icon].glyph} size={26} tone={lit ? 'accent' : 'muted'} />
         {pending ? <Spinner /> : <ToggleMark on={on} disabled={disabled} />}
@@ -42,7 +47,7 @@ export function SwitchTiles({ device }: { device: Device }) {
 
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
-  tile: { flexGrow: 1, flexBasis: '40%', padding: 14, paddingVertical: 12, gap: 0 },
+  tile: { flexGrow: 1, padding: 14, paddingVertical: 12, gap: 0 },
   top: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -45,7 +45,11 @@ export const NightChart = memo(function NightChart({ path, reservePct, summary }
           variant="small"
           tone="warning"
           maxFontSizeMultiplier={1.2}
-          style={[styles.reserve, { bottom: `${reservePct}%` }]}
+          // Under its line where there is room, since the forecast runs above it.
+          style={[
+            styles.reserve,
+            reservePct >= 15 ? { top: `${100 - reservePct}%` } : { bottom: `${reservePct}%` },
+          ]}
         >
           {t('reserveLine', { level: format.value('socPct', reservePct) })}
         </AppText>
@@ -68,5 +72,5 @@ export const NightChart = memo(function NightChart({ path, reservePct, summary }
 }, dequal);
 
 const styles = StyleSheet.create({
-  reserve: { position: 'absolute', left: 4, marginBottom: 2 },
+  reserve: { position: 'absolute', left: 4, marginVertical: 2 },
 });

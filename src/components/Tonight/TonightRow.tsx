@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../navigation/routes';
 import { useGroupOf } from '../Rig/useRig';
-import { Icon } from '../ui/Icon';
+import { IconDisc } from '../ui/IconDisc';
 import { Row } from '../ui/Row';
 import { useOutlook, VERDICT_LOOKS, verdictOf } from './useOutlook';
 
@@ -12,7 +12,7 @@ export function TonightRow({ deviceId }: { deviceId: string }) {
   const { icon, tone } = VERDICT_LOOKS[verdict];
   return (
     <Row
-      leading={<Icon name={icon} size={26} tone={tone} />}
+      leading={<IconDisc name={icon} tone={tone} />}
       label={t('common:screen.Tonight')}
       caption={t(`verdict.${verdict}`)}
       onPress={() => navigation.navigate('Tonight', { deviceId })}
