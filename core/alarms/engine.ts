@@ -78,7 +78,9 @@ function apply(rule: Rule, sample: Sample, levels: Levels, outcome: Outcome): vo
   if (before?.phase === 'raised') {
     const fineSince = verdict === 'fine' ? (before.fineSince ?? at) : undefined;
     if (fineSince !== undefined && at - fineSince >= rule.clearAfterMs) {
-      outcome.episodes.push({ ...episodeOf(before), clearedAt: fineSince });
+      // After a clock was set back, it would otherwise end before it began.
+      const clearedAt = Math.max(fineSince, before.raisedAt);
+      outcome.episodes.push({ ...episodeOf(before), clearedAt });
       after = undefined;
     } else if (fineSince !== before.fineSince) {
       after = { ...before, fineSince };

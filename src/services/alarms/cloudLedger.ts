@@ -2,10 +2,13 @@ import { episodeId, isActive } from '@sunberth/core/alarms/episode';
 import { DEFAULT_LEVELS } from '@sunberth/core/alarms/levels';
 import { ruleFor } from '@sunberth/core/alarms/rules';
 import { ALARM_PAGE, toEpisode, type Alarm, type AlarmStatus } from '@sunberth/core/api/alarms';
-import { MINUTE } from '@sunberth/core/clock';
+import { MINUTE, SECOND } from '@sunberth/core/clock';
 import type { Sample } from '@sunberth/core/device';
 import { dequal } from 'dequal/lite';
 import { endUnseen, type CloudAlarms, type Ledger } from './ledger';
+
+/** A smaller change between the clocks is only the time that an answer takes. */
+const LEAST_SKEW_MS = 15 * SECOND;
 
 const cloudOf = ({ cloud }: Ledger, id: string): CloudAlarms =>
   cloud?.id === id
@@ -29,7 +32,7 @@ export function withStatus(
     unsentSince: before.unsentSince ?? (fromEarlierBinding ? 0 : undefined),
     cloud: {
       ...known,
-      skewMs,
+      skewMs: Math.abs(skewMs - known.skewMs) < LEAST_SKEW_MS ? known.skewMs : skewMs,
       judgedAt: status.judgedAt === null ? 0 : Date.parse(status.judgedAt),
       active,
     },

@@ -1,13 +1,9 @@
 import { episodeId } from '@sunberth/core/alarms/episode';
 import { getAlarmStatus, listAlarms, setAlarmLevels } from '@sunberth/core/api/alarms';
-import { SECOND } from '@sunberth/core/clock';
 import { dequal } from 'dequal/lite';
 import type { BaseServices } from '../baseServices';
 import { withPage, withStatus } from './cloudLedger';
 import type { Ledgers } from './ledgers';
-
-/** A smaller difference between the clocks is only the time that an answer takes. */
-const LEAST_SKEW_MS = 15 * SECOND;
 
 /** Keeps the bound devices' ledgers in step with the server. Each step rejects if it cannot. */
 export function createCloudSync(
@@ -17,11 +13,7 @@ export function createCloudSync(
   let lastAsked = 0;
   /** A status that was asked for before this one, or before levels were sent, would undo them. */
   let oldestWanted = 0;
-
-  function skewMs() {
-    const skew = platform.clock.now() - cloud.serverNow();
-    return Math.abs(skew) < LEAST_SKEW_MS ? 0 : skew;
-  }
+  const skewMs = () => platform.clock.now() - cloud.serverNow();
 
   async function sendLevels(deviceId: string) {
     const id = devices.get(deviceId)?.cloud?.id;

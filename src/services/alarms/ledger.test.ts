@@ -1,3 +1,4 @@
+import { runRules } from '@sunberth/core/alarms/engine';
 import { CODES } from '@sunberth/core/alarms/rules';
 import { toAlarm } from '@sunberth/core/alarms/texts';
 import { ALARM_PAGE } from '@sunberth/core/api/alarms';
@@ -86,6 +87,38 @@ test('the same holds for one that only the cloud saw begin', () => {
   expect(rowsOf(hear(stale, T + 6 * DAY, [HOUR, { socPct: 95 }]))).toMatchObject([
     { code: LOW, clearedAt: T + HOUR, endUnseen: true },
   ]);
+});
+
+test('an owner who only ever takes a short look still gets the alarm, as on the server', () => {
+  const looks = [T, T + 3 * HOUR].flatMap((at) =>
+    samplesAfter(at, [SECOND, { socPct: 15, greyTankPct: 95 }]),
+  );
+  const { episodes } = runRules([], looks, EMPTY_LEDGER.levels);
+  expect(episodes).toHaveLength(2);
+  expect(new Set(rowsOf(looks.reduce(withSample, EMPTY_LEDGER)))).toEqual(new Set(episodes));
+});
+
+test.each([10 * MINUTE, DAY])('a clock set back by %i ms does not hold up an alarm', (ms) => {
+  const suspected = hear(EMPTY_LEDGER, T, [SECOND, { socPct: 15 }]);
+  expect(ends(hear(suspected, T - ms, [MINUTE, { socPct: 15 }]))).toEqual(['active']);
+});
+
+test('an alarm that clears after the clock was set back has no negative duration', () => {
+  const raised = hear(EMPTY_LEDGER, T, [MINUTE, { socPct: 15 }]);
+  const [row] = rowsOf(hear(raised, T - DAY, [MINUTE, { socPct: 15 }], [HOUR, {}]));
+  expect(row.clearedAt).toBe(row.raisedAt);
+});
+
+test('on a phone with a wrong clock, a slower answer does not bring a cleared alarm back', () => {
+  const ask = (ledger, skewMs) =>
+    fromCloud(ledger, T + HOUR, [{ code: LOW, raisedAt: T }], { skewMs });
+  const cleared = hear(ask(EMPTY_LEDGER, MINUTE), T + DAY, [MINUTE, { socPct: 95 }]);
+  expect(ends(ask(cleared, MINUTE + 300))).toEqual([T + HOUR + MINUTE]);
+});
+
+test('a code in the unit’s log that no sample can clear does not stay active for ever', () => {
+  const logged = withUnitLog(EMPTY_LEDGER, [{ code: 950, raisedAt: T }]);
+  expect(ends(hear(logged, T, [HOUR, {}]))).not.toContain('active');
 });
 
 test('what is stored stays bounded under a fault that comes and goes', () => {

@@ -108,9 +108,10 @@ function takeOverFromCloud(ledger: Ledger, sample: Sample): Ledger {
 
 export function withSample(before: Ledger, sample: Sample): Ledger {
   let ledger = before;
-  // A clock that was set back counts too, or a delay under way would last until it caught up.
-  if (Math.abs(sample.at - ledger.heardAt) > UNWATCHED_MS && ledger.watch.length > 0) {
+  if (sample.at - ledger.heardAt > UNWATCHED_MS) {
     ledger = endUnseen(ledger, (code) => isFine(code, sample, before));
+  } else if (sample.at < ledger.heardAt) {
+    // The clock was set back, and a delay under way would last until it caught up.
     ledger = { ...ledger, watch: activeEpisodes(ledger.watch).reduce(withEpisode, []) };
   }
   ledger = takeOverFromCloud(ledger, sample);
@@ -122,7 +123,9 @@ export function withSample(before: Ledger, sample: Sample): Ledger {
 
 /** The unit's own log knows what happened while nobody was connected, and when a fault began. */
 export function withUnitLog(ledger: Ledger, log: Episode[]): Ledger {
-  const watch = log.filter(isActive).reduce(withEpisode, ledger.watch);
+  const watch = log
+    .filter((episode) => isActive(episode) && ruleFor(episode.code))
+    .reduce(withEpisode, ledger.watch);
   const cleared = log.filter((episode) => !isActive(episode));
   return withPast({ ...ledger, watch }, cleared);
 }
