@@ -46,7 +46,8 @@ export function createFakeBlePlx(
     trouble: {} as Partial<Record<Step, Failure | 'hangs'>>,
     scans: [] as unknown[],
     dials: [] as { id: string; options: unknown }[],
-    writes: [] as { to: FakeCharacteristic | undefined; hex: string; withResponse: boolean }[],
+    writes: [] as { to: FakeCharacteristic; hex: string; withResponse: boolean }[],
+    onWrite: undefined as ((to: FakeCharacteristic, bytes: Uint8Array) => void) | undefined,
     openLinks: () => [...links.keys()],
     setState(state: string) {
       phone.state = state;
@@ -177,8 +178,11 @@ export function createFakeBlePlx(
     readCharacteristic: (attribute: number, transaction: string) =>
       call('read', linkOf(attribute), transaction, () => ({ value: 'AQ==' })),
     writeCharacteristic(attribute: number, value: string, withResponse: boolean, name: string) {
-      const hex = Buffer.from(value, 'base64').toString('hex');
-      phone.writes.push({ to: characteristicOf(attribute), hex, withResponse });
+      const to = characteristicOf(attribute);
+      if (!to) return refuse(404);
+      const bytes = Buffer.from(value, 'base64');
+      phone.writes.push({ to, hex: bytes.toString('hex'), withResponse });
+      phone.onWrite?.(to, new Uint8Array(bytes));
       return call('write', linkOf(attribute), name, () => ({ value }));
     },
     monitorCharacteristic(attribute: number, transaction: string) {
