@@ -1,16 +1,14 @@
-import { range, type Registers } from '../profiles/fields';
-import type { PlannedRead } from '../profiles/readPlan';
+import { range, type Registers, type Span } from '../profiles/fields';
 import { failedWith, ifUnserved, RefusalError } from './errors';
 import type { Read } from './frames';
 import type { UnitIdentity } from './unit';
 
 type Lacks = NonNullable<UnitIdentity['lacks']>;
 
-/** Unknown function, bad address and too many registers. Other refusals can pass. */
-const LASTING_REFUSALS = [1, 2, 3];
+/** Unknown function, bad address, too long (twice) and not permitted. Other refusals can pass. */
+const LASTING_REFUSALS = [1, 2, 3, 10, 11];
 /** A bad signal looks like being ignored, so a suspicion is checked in idle time before it counts. */
-const SILENCES_TO_SUSPECT = 2;
-const SILENCES_TO_CONFIRM = 3;
+const SILENCES_TO_CONFIRM = 4;
 
 interface BlockReaderOptions {
   lacks: () => Lacks;
@@ -20,7 +18,7 @@ interface BlockReaderOptions {
   readWhenIdle: Read;
 }
 
-const keyOf = (register: number, count: number) => `${register}+${count}`;
+const keyOf = (span: Span) => span.join('+');
 
 /** Runs planned reads, and learns which of them a unit does not serve. */
 export function createBlockReader({ lacks, remember, marker, readWhenIdle }: BlockReaderOptions) {
@@ -29,15 +27,14 @@ export function createBlockReader({ lacks, remember, marker, readWhenIdle }: Blo
   const suspected = new Set<string>();
 
   /** The queue drains between tries, so "ignored" means that the unit answered other reads. */
-  async function attempt(read: Read, register: number, count: number, tries: number) {
-    const key = keyOf(register, count);
+  async function attempt(read: Read, span: Span, tries: number) {
     for (let silences = 0; silences < tries; silences++) {
       try {
-        const words = await read(register, count);
-        served.add(key);
+        const words = await read(...span);
+        served.add(keyOf(span));
         return words;
       } catch (error) {
-        if (served.has(key)) throw error;
+        if (served.has(keyOf(span))) throw error;
         if (error instanceof RefusalError && LASTING_REFUSALS.includes(error.code))
           return 'refused';
         if (!failedWith(error, 'timeout', 'garbled')) throw error;
@@ -46,51 +43,62 @@ export function createBlockReader({ lacks, remember, marker, readWhenIdle }: Blo
     return 'ignored';
   }
 
-  async function checkSuspicion(register: number, count: number): Promise<void> {
-    const key = keyOf(register, count);
+  async function checkSuspicion(span: Span): Promise<void> {
+    const key = keyOf(span);
     suspected.add(key);
-    const outcome = await attempt(readWhenIdle, register, count, SILENCES_TO_CONFIRM).catch(
-      () => undefined,
-    );
+    const outcome = await attempt(readWhenIdle, span, SILENCES_TO_CONFIRM).catch(() => undefined);
     suspected.delete(key);
     if (typeof outcome === 'string') remember({ ...lacks(), [key]: outcome });
   }
 
-  async function readUnlessLacking(read: Read, register: number, count: number) {
-    const key = keyOf(register, count);
-    if (lacks()[key] || suspected.has(key)) return undefined;
-    const outcome = await attempt(read, register, count, SILENCES_TO_SUSPECT);
-    if (outcome === 'refused') remember({ ...lacks(), [key]: outcome });
-    if (outcome === 'ignored') void checkSuspicion(register, count);
-    return Array.isArray(outcome) ? outcome : undefined;
+  /**
+   * One reading of the unit, block by block. A poll is `hurried`: it repeats nothing, and once it
+   * has met a silence and has something to show, it leaves unproven reads to the next poll.
+   */
+  function startPass(read: Read, { hurried }: { hurried: boolean }) {
+    const registers: Registers = new Map();
+    let metSilence = false;
+
+    async function readUnlessLacking(span: Span) {
+      const key = keyOf(span);
+      const canWait = hurried && metSilence && registers.size > 0 && !served.has(key);
+      if (lacks()[key] || suspected.has(key) || canWait) return [];
+      const outcome = await attempt(read, span, hurried ? 1 : 2);
+      if (outcome === 'refused') remember({ ...lacks(), [key]: outcome });
+      if (outcome === 'ignored') void checkSuspicion(span);
+      metSilence ||= outcome === 'ignored';
+      return Array.isArray(outcome) ? outcome : [];
+    }
+
+    async function readBlock(spans: Span[]): Promise<void> {
+      const holding = (register: number) =>
+        spans.filter(([first, count]) => register >= first && register < first + count);
+      const missing = (span: Span) => range(...span).filter((each) => !registers.has(each));
+      const essential = holding(marker()).at(-1);
+
+      for (const span of spans) {
+        if (missing(span).length === 0) continue;
+        const words = await (span === essential ? read(...span) : readUnlessLacking(span));
+        words.forEach((word, index) => registers.set(span[0] + index, word));
+      }
+      // What is only suspected to be lacking is left unknown.
+      for (const register of spans.flatMap(missing)) {
+        if (holding(register).every((span) => lacks()[keyOf(span)])) registers.set(register, null);
+      }
+    }
+
+    return { registers, readBlock };
   }
 
-  return {
-    /** What is only suspected to be lacking is left unknown. */
-    async readInto(registers: Registers, read: Read, { register, counts }: PlannedRead) {
-      let words: number[] | undefined;
-      for (const count of counts) {
-        const essential = count === counts.at(-1) && range(register, count).includes(marker());
-        words ??= await (essential
-          ? read(register, count)
-          : readUnlessLacking(read, register, count));
-      }
-      const inDoubt = counts.some(
-        (count) => count > (words?.length ?? 0) && !lacks()[keyOf(register, count)],
-      );
-      for (const index of range(0, inDoubt ? (words?.length ?? 0) : Math.max(...counts))) {
-        registers.set(register + index, words?.[index] ?? null);
-      }
-    },
+  /** Silence is never proof, so an ignored read gets one more try on each connection. */
+  async function retryIgnored(): Promise<void> {
+    for (const [key, how] of Object.entries(lacks())) {
+      const [register = 0, count = 0] = key.split('+').map(Number);
+      if (how !== 'ignored' || !(await readWhenIdle(register, count).catch(ifUnserved))) continue;
+      const { [key]: _served, ...rest } = lacks();
+      remember(rest);
+    }
+  }
 
-    /** Silence is never proof, so an ignored read gets one more try on each connection. */
-    async retryIgnored(): Promise<void> {
-      for (const [key, how] of Object.entries(lacks())) {
-        const [register = 0, count = 0] = key.split('+').map(Number);
-        if (how !== 'ignored' || !(await readWhenIdle(register, count).catch(ifUnserved))) continue;
-        const { [key]: _served, ...rest } = lacks();
-        remember(rest);
-      }
-    },
-  };
+  return { startPass, retryIgnored };
 }

@@ -47,8 +47,11 @@ export async function identify(
         .map(({ id }) => id),
     };
   }
-  return identityFrom(otherProfile, address, name);
+  return strangerAt(address, name);
 }
+
+export const strangerAt = (address: number, radioName = '') =>
+  identityFrom(otherProfile, address, radioName.trim());
 
 function identityFrom(profile: Profile, address: number, model: string): UnitIdentity {
   const { id, type, family, settings } = profile;

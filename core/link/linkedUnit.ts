@@ -1,7 +1,7 @@
 import type { Cancel, Clock } from '../clock';
 import { COMMAND_TIMEOUT_MS, type Sample } from '../device';
 import { decodeSample } from '../profiles/decode';
-import { range, type Registers } from '../profiles/fields';
+import { range } from '../profiles/fields';
 import { profileOf } from '../profiles/profiles';
 import { liveRegisters, planReads } from '../profiles/readPlan';
 import type { BulkClient } from '../protocol/bulkClient';
@@ -53,7 +53,7 @@ export function createLinkedUnit(first: UnitIdentity, context: LinkContext): Lin
     lacks: () => identity.lacks ?? {},
     remember: (lacks) => update({ ...identity, lacks }),
     marker: () => profile.marker,
-    readWhenIdle: (register, count) => reader({ priority: 'idle' })(register, count),
+    readWhenIdle: (register, count) => reader({ priority: 'probe' })(register, count),
   });
 
   const send = (request: Omit<Request, 'address'>, options: SendOptions) =>
@@ -72,12 +72,12 @@ export function createLinkedUnit(first: UnitIdentity, context: LinkContext): Lin
   /** A block that fails leaves its values unknown, and the others are still reported. */
   async function takeSample(options: SendOptions): Promise<Sample> {
     const table = profile;
-    const registers: Registers = new Map();
+    const { registers, readBlock } = blocks.startPass(reader(options), { hurried: true });
     let at: number | undefined;
     let failure: unknown = new RequestError('implausible');
-    for (const planned of planReads(table, liveRegisters(table))) {
+    for (const spans of planReads(table, liveRegisters(table))) {
       try {
-        await blocks.readInto(registers, reader(options), planned);
+        await readBlock(spans);
         at ??= clock.now();
       } catch (error) {
         if (failedWith(error, 'silent', 'expired', 'closed')) throw error;
@@ -112,10 +112,8 @@ export function createLinkedUnit(first: UnitIdentity, context: LinkContext): Lin
     read: (register, count, priority) =>
       withRetries(2, () => reader({ priority })(register, count)),
     async readAll(wanted, priority) {
-      const registers: Registers = new Map();
-      for (const planned of planReads(profile, wanted)) {
-        await withRetries(2, () => blocks.readInto(registers, reader({ priority }), planned));
-      }
+      const { registers, readBlock } = blocks.startPass(reader({ priority }), { hurried: false });
+      for (const spans of planReads(profile, wanted)) await withRetries(2, () => readBlock(spans));
       return registers;
     },
     async write(register, value) {
@@ -145,6 +143,6 @@ export function createLinkedUnit(first: UnitIdentity, context: LinkContext): Lin
     unit,
     poll: () => takeSample({ priority: 'poll' }),
     update,
-    retryIgnored: () => blocks.retryIgnored(),
+    retryIgnored: blocks.retryIgnored,
   };
 }

@@ -39,7 +39,7 @@ describe('the request queue', () => {
   it('keeps one request in flight, and lets a command pass polls and background work', async () => {
     const { clock, conditions, read, sent } = setUp();
     conditions.delayMs = 100;
-    const order = ['background', 'idle', 'background', 'poll', 'command', 'command'];
+    const order = ['background', 'sweep', 'background', 'poll', 'command', 'command'];
     const all = Promise.all(order.map((priority, index) => read(SOC + index, { priority })));
     await clock.advance(50);
     expect(sent()).toEqual([SOC]);
@@ -52,7 +52,7 @@ describe('the request queue', () => {
     const saved = send(setDuskDelay, { priority: 'command' }).then(() =>
       read(0xe01e, { priority: 'command' }),
     );
-    await clock.until(Promise.all([saved, read(SOC, { priority: 'idle' })]));
+    await clock.until(Promise.all([saved, read(SOC, { priority: 'probe' })]));
     expect(sent()).toEqual([0xe01e, 0xe01e, SOC]);
   });
 
@@ -116,6 +116,14 @@ describe('the request queue', () => {
     const { clock, link, peripheral, send } = setUp();
     link.frames.write = () => new Promise(() => {});
     await clock.until(send(setDuskDelay));
+    expect(peripheral.isConnected()).toBe(false);
+  });
+
+  it('does not leave a stuck command in the phone past its deadline', async () => {
+    const { clock, link, peripheral, send } = setUp();
+    link.frames.write = () => new Promise(() => {});
+    void send(setDuskDelay, { deadline: clock.now() + 1100 });
+    await clock.advance(1100);
     expect(peripheral.isConnected()).toBe(false);
   });
 

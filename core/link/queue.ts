@@ -3,7 +3,6 @@ import { failedWith, RequestError } from './errors';
 import { ANY_ADDRESS, encodeRequest, readRequest, WRITE, type Reply, type Request } from './frames';
 import type { RadioLink } from './radio';
 import { createReplyReader } from './replyReader';
-import type { Priority } from './unit';
 
 export const REPLY_TIMEOUT_MS = 2 * SECOND;
 /** A write needs this long to reach the unit, so it is not sent closer to its deadline. */
@@ -11,10 +10,12 @@ const WRITE_MARGIN_MS = SECOND;
 /** An unanswered probe holds the link, so probes wait until others have left it alone this long. */
 export const IDLE_MS = 200;
 
-const RANKS = { command: 0, poll: 1, background: 2, idle: 3 };
+/** A probe finds out what is there. A sweep is one that will hardly find anything. */
+const RANKS = { command: 0, poll: 1, probe: 2, background: 3, sweep: 4 };
+const waitsForIdle = ({ priority }: SendOptions) => priority === 'probe' || priority === 'sweep';
 
 export interface SendOptions {
-  priority: Priority | 'idle';
+  priority: keyof typeof RANKS;
   /** When the caller stops waiting. The request is never sent after it. */
   deadline?: number;
   timeoutMs?: number;
@@ -106,12 +107,12 @@ export function createQueue(link: RadioLink, clock: Clock): Queue {
   }
 
   async function run(job: Job): Promise<Reply> {
-    const { request, deadline = Infinity } = job;
+    const { request, deadline = Infinity, timeoutMs = REPLY_TIMEOUT_MS } = job;
     await drain(job);
-    const margin = request.fn === WRITE ? WRITE_MARGIN_MS : 0;
-    if (clock.now() + margin >= deadline) throw new RequestError('expired');
+    const leftMs = deadline - clock.now();
+    if (leftMs <= (request.fn === WRITE ? WRITE_MARGIN_MS : 0)) throw new RequestError('expired');
     try {
-      return await exchange(request, job.timeoutMs);
+      return await exchange(request, Math.min(timeoutMs, leftMs));
     } catch (error) {
       unanswered.set(request.address, job);
       throw error;
@@ -128,14 +129,14 @@ export function createQueue(link: RadioLink, clock: Clock): Queue {
 
   function startNext(): void {
     const [job] = waiting;
-    if (busy || !job || (job.priority === 'idle' && cancelRest)) return;
+    if (busy || !job || (waitsForIdle(job) && cancelRest)) return;
     waiting.shift();
     busy = true;
     void run(job)
       .then(job.resolve, job.reject)
       .then(() => {
         busy = false;
-        if (job.priority !== 'idle' && !closed) rest();
+        if (!waitsForIdle(job) && !closed) rest();
         startNext();
       });
   }

@@ -104,6 +104,16 @@ describe('the search for units', () => {
     expect(Math.max(...gaps)).toBeLessThan(3 * SECOND);
   });
 
+  it('does not keep the batteries waiting while a controller’s long log is downloaded', async () => {
+    const watch = watchUnits([chained('controller', 1), chained('battery', 55)]);
+    watch.peripheral.conditions.delayMs = 100;
+    await watch.clock.advance(4 * SECOND);
+    const download = () => watch.found[0].read(0xf000, 10, 'background').then(download, () => {});
+    void download();
+    await watch.clock.advance(25 * SECOND);
+    expect(placesOf(watch)).toEqual(['battery@55', 'controller@1']);
+  });
+
   it('finds a unit that answers more slowly than a probe waits', async () => {
     const watch = watchUnits([chained('renogyInverter', 32)]);
     watch.peripheral.conditions.delayMs = 1200;

@@ -2,15 +2,13 @@ import { range, spanOf } from '../profiles/fields';
 import { controller } from '../profiles/models/controller';
 import type { Profile } from '../profiles/profile';
 import { otherProfile, profileOf, PROFILES } from '../profiles/profiles';
-import { ownProfile } from '../protocol/ownProfile';
-import { OWN_ADDRESS } from '../protocol/registers';
 import { ifUnserved, withRetries, wordsOf } from './errors';
 import { ANY_ADDRESS, readRequest, type Read } from './frames';
 import { identify, readField } from './identify';
-import { REPLY_TIMEOUT_MS, type Queue } from './queue';
+import { REPLY_TIMEOUT_MS, type Queue, type SendOptions } from './queue';
 import type { RadioLink } from './radio';
 import { createReplyReader } from './replyReader';
-import { speaksOurProtocol, type UnitIdentity } from './unit';
+import type { UnitIdentity } from './unit';
 
 /** Most addresses are empty. A unit that answers later than this is still heard, and asked again. */
 const PROBE_TIMEOUT_MS = 500;
@@ -52,7 +50,7 @@ interface SearchOptions {
   onLikelyDone: () => void;
 }
 
-/** Finds and identifies every unit behind a radio, in idle time. Rejects when the link closes. */
+/** Finds and identifies every unit behind a stock radio, in idle time. Rejects when the link closes. */
 export async function searchUnits({
   link,
   queue,
@@ -68,18 +66,19 @@ export async function searchUnits({
   let unplaced: UnitIdentity | undefined;
   let missed: (Place & { readReply: ReturnType<typeof createReplyReader> })[] = [];
   const answeredLate: Place[] = [];
+  let priority: SendOptions['priority'] = 'probe';
 
   const readAt =
     (address: number): Read =>
     (register, count) =>
-      withRetries(2, () =>
-        queue.send(readRequest(address, register, count), { priority: 'idle' }),
-      ).then(wordsOf);
+      withRetries(2, () => queue.send(readRequest(address, register, count), { priority })).then(
+        wordsOf,
+      );
 
   /** Any reply proves presence, an exception too. */
   async function examine({ address, profile }: Place, timeoutMs: number) {
     const request = readRequest(address, ...spanOf(profile.signature));
-    const reply = await queue.send(request, { priority: 'idle', timeoutMs }).catch(ifUnserved);
+    const reply = await queue.send(request, { priority, timeoutMs }).catch(ifUnserved);
     if (reply) {
       const ask = () => identify(readAt(address), { address, radioName, likely: profile });
       const first = await ask();
@@ -155,17 +154,7 @@ export async function searchUnits({
     }
   }
 
-  /** A unit of ours is alone behind its radio. The first request after connecting can be lost. */
-  async function findOwnUnit(): Promise<void> {
-    for (let attempt = 1; attempt <= ATTEMPTS && found.size === 0; attempt++) {
-      const there = await examine({ address: OWN_ADDRESS, profile: ownProfile }, REPLY_TIMEOUT_MS);
-      if (there && (speaksOurProtocol(there.identity) || attempt === ATTEMPTS))
-        report(there.identity);
-    }
-    onLikelyDone();
-  }
-
-  async function findStockUnits(): Promise<void> {
+  async function findAll(): Promise<void> {
     for (const unit of known) {
       const profile = profileOf(unit);
       const places =
@@ -182,16 +171,16 @@ export async function searchUnits({
     if (found.size === 0) await askAnyone(controller);
     onLikelyDone();
     await askNamelessAgain();
+    priority = 'sweep';
     await sweep(withEveryProbe(otherProfile.addresses));
     // This takes minutes, so it is done only the first time.
     if (known.length === 0) await sweep(withEveryProbe(ALL_ADDRESSES));
   }
 
-  if (link.bulk) return findOwnUnit();
   const stopListening = link.frames.onBytes((bytes) => {
     answeredLate.push(...missed.filter(({ readReply }) => readReply(bytes)));
   });
-  return findStockUnits().finally(stopListening);
+  return findAll().finally(stopListening);
 }
 
 const isSameModel = (one: UnitIdentity, other: UnitIdentity) =>

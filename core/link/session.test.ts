@@ -3,7 +3,7 @@ import { sampleUnit } from '../../dev/units/sampleDumps';
 import { createStockUnit } from '../../dev/units/stockUnit';
 import { watchOwnUnit, watchUnits } from '../../dev/units/watchUnits';
 import { MINUTE, SECOND } from '../clock';
-import { bytesToWords } from './frames';
+import { bytesToWords, sealFrame } from './frames';
 import { unitIdentitySchema } from './unit';
 
 async function watchFor(ms, units, options) {
@@ -177,6 +177,34 @@ describe('what a unit lacks', () => {
       expect(readsOf(next, 0x100, 35)).toHaveLength(rechecks);
     },
   );
+
+  it('does not call a controller healthy because only the length of the read was refused', async () => {
+    const device = sampleUnit('controller', { registers: { 0x122: [1] } });
+    const tooMany = sealFrame([16, 0x83, 3]);
+    const answer = (frame) => (bytesToWords(frame)[2] > 34 ? tooMany : device.answer(frame));
+    expect((await watchFor(5 * SECOND, [{ answer }])).latest(16).faults).toEqual([102]);
+  });
+
+  it.each([false, true])(
+    'reads round registers that are missing inside a block (silently: %s)',
+    async (silentWhenUnknown) => {
+      const whole = await watchFor(SECOND, [sampleUnit('hybridInverter')]);
+      const without = [0x105, 0x10d, 0x21d, 0xf033];
+      const holed = sampleUnit('hybridInverter', { without, silentWhenUnknown });
+      const { samples, latest } = await watchFor(2 * MINUTE, [holed]);
+      expect(latest(1).values).toEqual(whole.latest(1).values);
+      for (const { values } of samples) expect(latest(1).values).toMatchObject(values);
+    },
+  );
+
+  it('shows first values in seconds, however many blocks a unit ignores', async () => {
+    const without = [4009, 4327, 4332, 4398, 4405];
+    const device = sampleUnit('renogyInverter', { without, silentWhenUnknown: true });
+    const { samples, requests, latest } = await watchFor(15 * SECOND, [device]);
+    expect(samples.length).toBeGreaterThan(0);
+    expect(samples[0].at - readsOf({ requests }, 4000, 10)[0].at).toBeLessThan(3 * SECOND);
+    expect(latest(32).values.acOutV).toBe(119.5);
+  });
 
   it('does not ask again for an optional block, and carries on with the rest', async () => {
     const watch = await watchFor(MINUTE, [sampleUnit('renogyInverter', { without: [4327] })]);

@@ -5,6 +5,7 @@ import { createBulkClient } from '../protocol/bulkClient';
 import { setUnitClock } from '../protocol/unitClock';
 import { failedWith } from './errors';
 import { createLinkedUnit, type LinkContext, type LinkedUnit } from './linkedUnit';
+import { readOwnIdentity } from './ownIdentity';
 import { createPoller } from './poller';
 import { createQueue } from './queue';
 import type { RadioLink } from './radio';
@@ -85,21 +86,25 @@ export function openSession(options: SessionOptions): Session {
     else linked.retryIgnored().catch(untilNextTime);
   }
 
-  // A radio's id can pass to another unit, so one of ours is never taken from memory.
-  const known = link.bulk ? [] : options.known.filter((identity) => !speaksOurProtocol(identity));
-  for (const identity of known) startPolling(add(identity));
+  function onLikelyDone(): void {
+    searching = false;
+    if (open && !heard) options.onSilent?.();
+  }
 
-  const searched = searchUnits({
-    link,
-    queue,
-    radioName,
-    known,
-    onFound,
-    onLikelyDone() {
-      searching = false;
-      if (open && !heard) options.onSilent?.();
-    },
-  }).catch((error) => {
+  /** A radio's id can pass to another unit, so one of ours is never taken from memory. */
+  async function findOwnUnit(): Promise<void> {
+    const identity = await readOwnIdentity(queue, radioName);
+    if (identity) onFound(identity);
+    onLikelyDone();
+  }
+
+  function findStockUnits(): Promise<void> {
+    const known = options.known.filter((identity) => !speaksOurProtocol(identity));
+    for (const identity of known) startPolling(add(identity));
+    return searchUnits({ link, queue, radioName, known, onFound, onLikelyDone });
+  }
+
+  const searched = (link.bulk ? findOwnUnit() : findStockUnits()).catch((error) => {
     if (!failedWith(error, 'closed')) throw error;
   });
 

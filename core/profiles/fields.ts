@@ -32,9 +32,15 @@ export function decodeField<T>(field: Field<T>, registers: Registers): T | undef
 export const range = (first: number, count: number) =>
   Array.from({ length: count }, (_, index) => first + index);
 
-/** The one read that covers a field of adjacent registers. */
-export const spanOf = ({ registers }: Field<unknown>) =>
-  [Math.min(...registers), registers.length] as const;
+export type Span = readonly [register: number, count: number];
+
+/** The one read that covers these registers. */
+export const spanOver = (registers: readonly number[]): Span => [
+  Math.min(...registers),
+  Math.max(...registers) - Math.min(...registers) + 1,
+];
+
+export const spanOf = ({ registers }: Field<unknown>) => spanOver(registers);
 
 export const from = <T>(registers: readonly number[], decode: Field<T>['decode']): Field<T> => ({
   registers,

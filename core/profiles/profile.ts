@@ -1,6 +1,6 @@
 import type { DeviceType } from '../device';
 import type { ValueKey } from '../values';
-import type { Field } from './fields';
+import type { Field, Span } from './fields';
 import type { SettingSpec } from './settings';
 
 /** Registers that one request may span. */
@@ -8,7 +8,7 @@ export interface Block {
   first: number;
   last: number;
   /** Earlier registers at which it ends on some firmware, the highest first. */
-  mayEndAt?: number[];
+  mayEndAt: number[];
 }
 
 export const block = (first: number, last = first, ...mayEndAt: number[]): Block => ({
@@ -34,8 +34,8 @@ export interface DailyLogTable {
   firstDaysAgo: 0 | 1;
   capacity: number;
   daysRun?: Field;
-  /** The requests for one day, as register and count. */
-  reads(daysAgo: number): [number, number][];
+  /** The requests for one day. */
+  reads(daysAgo: number): Span[];
   /** Takes their words. Undefined for a day that holds no record. */
   decode(words: number[]): DayTotals | undefined;
 }

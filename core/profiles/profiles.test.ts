@@ -33,15 +33,13 @@ describe.each(TABLES)('the table %s', (_name, profile) => {
     }
   });
 
-  it('has its marker in a live read, even in the shortest form', () => {
-    const always = planReads(profile, live).flatMap(({ register, counts }) =>
-      range(register, counts.at(-1)),
-    );
-    expect(always).toEqual(expect.arrayContaining(range(profile.marker, 4)));
+  it('has its marker in a live read', () => {
+    const polled = planReads(profile, live).flatMap(([whole]) => range(...whole));
+    expect(polled).toEqual(expect.arrayContaining(range(profile.marker, 4)));
   });
 
   it('polls no two reads of one length in a row, and none longer than Modbus allows', () => {
-    const lengths = planReads(profile, live).map(({ counts }) => counts[0]);
+    const lengths = planReads(profile, live).map(([[, count]]) => count);
     expect(
       lengths.filter((length, index) => length === lengths[index - 1] || length > 125),
     ).toEqual([]);

@@ -1,21 +1,23 @@
-import type { Field } from './fields';
+import { spanOver, type Field, type Span } from './fields';
 import { isInBlock, type Profile } from './profile';
 
-export interface PlannedRead {
-  register: number;
-  /** The count to ask for, then the shorter ones to fall back on. */
-  counts: number[];
-}
-
-/** One read for each block that holds a wanted register, and no longer than needed. */
-export function planReads({ blocks }: Profile, registers: readonly number[]): PlannedRead[] {
+/**
+ * For each block with a wanted register, the reads to try until all are had: the whole of them, then
+ * up to each earlier end, then each run of adjacent ones.
+ */
+export function planReads({ blocks }: Profile, registers: readonly number[]): Span[][] {
+  const ascending = [...new Set(registers)].sort((one, other) => one - other);
   return blocks.flatMap((block) => {
-    const wanted = registers.filter((register) => isInBlock(register, block));
-    if (wanted.length === 0) return [];
-    const first = Math.min(...wanted);
-    const last = Math.max(...wanted);
-    const earlierEnds = block.mayEndAt?.filter((end) => end >= first && end < last) ?? [];
-    return { register: first, counts: [last, ...earlierEnds].map((end) => end - first + 1) };
+    const wanted = ascending.filter((register) => isInBlock(register, block));
+    const ends = [block.last, ...block.mayEndAt];
+    const groups = ends.map((end) => wanted.filter((register) => register <= end));
+    for (const register of wanted) {
+      if (!wanted.includes(register - 1) || ends.includes(register - 1)) groups.push([]);
+      groups.at(-1)?.push(register);
+    }
+    const spans = groups.filter(({ length }) => length > 0).map(spanOver);
+    const distinct = new Map(spans.map((span) => [span.join(), span]));
+    return wanted.length > 0 ? [[...distinct.values()]] : [];
   });
 }
 

@@ -1,8 +1,27 @@
 import { describe, expect, it } from 'vitest';
 import { inspectUnit } from '../../dev/units/inspectDump';
 import { textWords } from '../../dev/units/ownRegisters';
-import { watchOwnUnit } from '../../dev/units/watchUnits';
+import { createOwnUnit } from '../../dev/units/ownUnit';
+import { watchOwnUnit, watchUnits } from '../../dev/units/watchUnits';
+import { createVirtualClock } from '../../dev/virtualClock';
+import { MINUTE } from '../clock';
+import { bytesToWords } from '../link/frames';
 import { VALUE_KEYS, VALUE_SPECS } from '../values';
+import { DESCRIPTION } from './registers';
+
+/** Connects to a CU4 whose description, and nothing else, passes through `disturb`. */
+async function connectDisturbed(disturb) {
+  const clock = createVirtualClock();
+  const device = createOwnUnit({ clock, type: 'cu4', model: 'CU4', serial: 'CU4-0001' });
+  const answer = (frame) => {
+    const reply = device.answer(frame);
+    const isDescription = bytesToWords(frame)[1] === DESCRIPTION.register;
+    return isDescription ? disturb(reply, watch.peripheral.conditions) : reply;
+  };
+  const watch = watchUnits([{ ...device, answer }], { clock });
+  await clock.advance(MINUTE);
+  return watch;
+}
 
 describe('a unit of our protocol', () => {
   it.each([20, 244])(
@@ -27,6 +46,20 @@ describe('a unit of our protocol', () => {
       expect(latest(1).switches).toHaveLength(16);
     },
   );
+
+  it('does not get a late description for its channel names, which are as long', async () => {
+    const delays = [2500, 1000];
+    const { found } = await connectDisturbed((reply, conditions) => {
+      conditions.delayMs = delays.shift();
+      return reply;
+    });
+    expect(found[0].identity.channelNames).toEqual(['Lights', 'Water pump', 'Fridge', 'Roof fan']);
+  });
+
+  it('is not listed a second time, as a stranger, because its description was lost', async () => {
+    const { found, silences } = await connectDisturbed(() => undefined);
+    expect([found.length, silences.length]).toEqual([0, 1]);
+  });
 
   it.each(['min', 'max'])('carries every value at its %s', async (end) => {
     const { clock, unit, device } = await watchOwnUnit({ type: 'bms' });

@@ -38,6 +38,10 @@ describe('a hybrid inverter', () => {
     });
   });
 
+  it('does not share its name with other models, whose settings files would then fit it', async () => {
+    expect((await inspect({ registers: { 0x1b: [35] } })).model).toBe('SRNE #35');
+  });
+
   it('is asked for at most 20 registers at a time', () => {
     expect(hybridInverter.blocks.filter(({ first, last }) => last - first >= 20)).toEqual([]);
   });

@@ -65,6 +65,8 @@ export const hybridInverter: Profile = {
   type: 'inverter',
   addresses: [1],
   signature: from([0x000b], (productType) => [3, 4, 5].includes(productType)),
+  // Read with the address before it, so that a late one-register reply cannot pass for it.
+  model: from([0x001a, 0x001b], (_address, number) => (number ? `SRNE #${number}` : undefined)),
   family: 'SRNE',
   version: from([0x0014], (word) => (word / 100).toFixed(2)),
   ownAddress: from([0x001a], lowByte),
@@ -76,7 +78,7 @@ export const hybridInverter: Profile = {
     block(0x0210),
     block(0x0213, 0x0222, 0x021b),
     block(0x0232),
-    block(0xf02f, 0xf03b, 0xf030),
+    block(0xf02f, 0xf03b),
     block(0xe001, 0xe00e),
     block(0xe01b),
     block(0xe022),
