@@ -72,7 +72,11 @@ export const chemistriesFor = (systemV: number): Chemistry[] =>
 /** In true volts. Undefined for a setting that does not depend on the chemistry. */
 export function toleratedVolts(key: SettingKey, chemistry: Chemistry, systemV: number) {
   const { limits, factor = 1 } = CHEMISTRIES[chemistry];
-  return limits[key]?.map((volts) => (volts * factor * systemV) / 12);
+  // A preset that only says lithium leaves the count of cells open at 48 V.
+  const lowFactor = chemistry === 'lithium' && systemV === 48 ? 14 / 16 : factor;
+  return limits[key]?.map(
+    (volts, end) => (volts * (end === 0 ? lowFactor : factor) * systemV) / 12,
+  );
 }
 
 const CHARGE_TIMING: SettingKey[] = [

@@ -194,3 +194,15 @@ describe('chemistry', () => {
     expect(review.target).toEqual({ batteryType: 4 });
   });
 });
+
+describe('a 48 V lithium bank', () => {
+  test('of 15 cells is not forced to the voltage of 16 by a preset that names no count', async () => {
+    const preset = await settingsOf('controller', { 0xe004: [4], 0xe009: [134] });
+    expect(problemsOf(reviewDrafts(preset, { absorptionV: '54' }, { systemV: 48 }))).toEqual({});
+  });
+
+  test('is not checked by an answer that was given for another system voltage', () => {
+    const review = reviewDrafts(user, { floatV: '54' }, { systemV: 48, chemistry: 'lithium' });
+    expect(review.lacksChemistry).toBe(true);
+  });
+});

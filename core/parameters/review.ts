@@ -1,6 +1,12 @@
 import type { DecimalProblem } from '../decimal';
 import type { Setting, SettingKey } from '../profiles/settings';
-import { chemistrySchema, dependsOnChemistry, isLithium, type Chemistry } from './chemistry';
+import {
+  chemistriesFor,
+  chemistrySchema,
+  dependsOnChemistry,
+  isLithium,
+  type Chemistry,
+} from './chemistry';
 import { allowedRange, readDraft, type Range } from './field';
 import { brokenRules, involves } from './ordering';
 import { optionName, rawValuesOf, type Drafts, type RawValues } from './values';
@@ -93,7 +99,8 @@ function findOrderProblem(key: SettingKey, values: RawValues, settings: Setting[
 /** Checks a form against the unit's present settings. Typing, undo and files all come through here. */
 export function reviewDrafts(settings: Setting[], drafts: Drafts, battery: Battery): Review {
   const type = readBatteryType(settings, drafts);
-  const chemistry = type.hidden ? battery.chemistry : type.preset;
+  const answer = chemistriesFor(battery.systemV).find((offered) => offered === battery.chemistry);
+  const chemistry = type.hidden ? answer : type.preset;
   const setByType = (key: SettingKey) => type.changes && !type.hidden && dependsOnChemistry(key);
   const open = settings.filter(({ key, writable }) => writable && !setByType(key));
   const { edits, unreadable } = readDrafts(open, drafts, battery.systemV);

@@ -90,6 +90,13 @@ test('a lost acknowledgement is not a failure when the read-back agrees', async 
   expect((await save(controller, { floatV: 136 })).statuses).toEqual({ floatV: 'saved' });
 });
 
+test('a write that was lost on the way is not called ignored', async () => {
+  const controller = await watchStockUnit('controller', USER_TYPE);
+  const { answer } = controller.device;
+  controller.device.answer = (frame) => (frame[1] === WRITE ? undefined : answer(frame));
+  expect((await save(controller, { floatV: 136 })).statuses).toEqual({ floatV: 'failed' });
+});
+
 test('a value that the unit rounds is not reported as saved', async () => {
   const controller = await watchStockUnit('controller', USER_TYPE);
   afterWrites(controller, (reply) => (controller.device.registers.set(0xe009, 135), reply));

@@ -43,16 +43,19 @@ function whyIgnored(key: SettingKey, { settings, bmsLinked }: SettingsReading): 
 }
 
 async function writeAndReadBack(unit: Unit, setting: Setting, raw: number): Promise<SaveStatus> {
+  let acknowledged = true;
   try {
     await unit.write(setting.register, raw);
   } catch (error) {
     if (error instanceof RefusalError) return refusalReason(unit, error.code);
     // It may be only the acknowledgement that was lost.
+    acknowledged = false;
   }
   const [held] = await unit.read(setting.register, 1, 'command').catch(() => []);
   if (held === undefined) return 'unconfirmed';
   if (held === raw) return 'saved';
-  return held === setting.raw ? 'ignored' : 'altered';
+  if (held !== setting.raw) return 'altered';
+  return acknowledged ? 'ignored' : 'failed';
 }
 
 /** Writes what differs from `reading`. Only the table's writable settings can be reached. */

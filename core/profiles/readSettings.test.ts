@@ -12,7 +12,8 @@ describe('reading settings', () => {
     ['set, and the bank agrees', 0x1800, 265, 24, false],
     ['detected', 0xff30, 440, 48, false],
     ['on auto, with a bank that fits one system', 0xff00, 144, 12, false],
-    ['on auto, with a bank that could be 36 or 48 V', 0xff00, 440, 48, true],
+    ['on auto, with a charging 36 V bank or a flat 48 V one', 0xff00, 405, 36, true],
+    ['on auto, with a low 48 V bank or an equalising 36 V one', 0xff00, 476, 48, true],
     ['on auto, with a bank that fits none', 0xff00, 180, 24, true],
     ['set, but the bank says otherwise', 0x0c00, 265, 12, true],
   ])('judges the system voltage: %s', async (_what, stated, tenthsV, systemV, systemVInDoubt) => {
@@ -53,6 +54,12 @@ describe('reading settings', () => {
   it('takes keys, ranges and options from a unit of our protocol', async () => {
     const { clock, unit, device } = await watchOwnUnit({ type: 'inverter' });
     expect((await clock.until(readSettings(unit))).settings).toEqual(device.state.settings);
+  });
+
+  it('offers no field for thousandths, since 14.405 could not be typed', async () => {
+    const { clock, unit, device } = await watchOwnUnit();
+    device.state.settings[2].scale = 0.001;
+    expect((await clock.until(readSettings(unit))).settings[2].writable).toBe(false);
   });
 
   it('gives the unit’s own reason for a refused write', async () => {

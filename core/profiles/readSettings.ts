@@ -24,22 +24,21 @@ export async function readSettings(unit: Unit): Promise<SettingsReading> {
   };
 }
 
-/** The commoner first, since 36 and 48 V banks overlap. */
-export const SYSTEM_VOLTAGES = [12, 24, 48, 36];
-/** Where a working 12 V bank can stand. */
-const BANK_V = { min: 10, max: 16 };
+export const SYSTEM_VOLTAGES = [12, 24, 36, 48];
+/** Where a working 12 V bank can stand. The ranges of larger banks overlap. */
+const BANK_V = { middle: 13, spread: 3 };
 
 /** Sure when the stated and the measured voltage agree, or when just one is known and is clear. */
 function judgeSystemVoltage(stated = 0, batteryV = 0) {
-  const fitting = SYSTEM_VOLTAGES.filter((nominal) => {
-    const per12V = (batteryV * 12) / nominal;
-    return per12V >= BANK_V.min && per12V <= BANK_V.max;
-  });
+  const misfit = (nominal: number) => Math.abs((batteryV * 12) / nominal - BANK_V.middle);
+  const fitting = SYSTEM_VOLTAGES.filter((nominal) => misfit(nominal) <= BANK_V.spread);
   if (SYSTEM_VOLTAGES.includes(stated)) {
     return { systemV: stated, systemVInDoubt: fitting.length > 0 && !fitting.includes(stated) };
   }
-  const guess = fitting[0] ?? SYSTEM_VOLTAGES.find((nominal) => nominal >= batteryV) ?? 48;
-  return { systemV: guess, systemVInDoubt: fitting.length !== 1 };
+  const likeliest = SYSTEM_VOLTAGES.reduce((best, next) =>
+    misfit(next) < misfit(best) ? next : best,
+  );
+  return { systemV: likeliest, systemVInDoubt: fitting.length !== 1 };
 }
 
 /** What the code of a `RefusalError` means on this unit. */

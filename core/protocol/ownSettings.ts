@@ -18,6 +18,8 @@ import {
 } from './registers';
 
 const KEYS = Object.keys(SETTING_KINDS) as SettingKey[];
+/** A field refuses 14.405, which some people read as fourteen thousand. */
+const TYPABLE_DECIMALS = 2;
 
 /** The settings that a unit of our protocol describes. One that this app cannot name is left out. */
 export async function readOwnSettings(unit: Pick<Unit, 'read'>): Promise<SettingsReading> {
@@ -44,7 +46,7 @@ function toSetting(descriptor: number[], index: number, raw: number): Setting | 
   const details = {
     scale: 1 / 10 ** decimals,
     step: Math.max(step, 1),
-    writable: Boolean(flags & 1),
+    writable: Boolean(flags & 1) && decimals <= TYPABLE_DECIMALS,
     options,
   };
   return { ...setting(key, SETTING_VALUES + index, [min, max], details), raw };
