@@ -1,11 +1,8 @@
-import CRC32 from 'crc-32';
+import { crc32, viewOf } from '../bytes';
 
 export const IMAGE_MAGIC = 'SBFW0001';
 /** Where each field of an image's header starts. */
 export const IMAGE_LAYOUT = { magic: 0, model: 8, version: 40, size: 56, crc: 60, body: 64 };
-
-/** `previous` continues the CRC of the bytes before these. */
-export const crc32 = (bytes: Uint8Array, previous = 0) => CRC32.buf(bytes, previous) >>> 0;
 
 /** What an image was built as. It takes only the header, so it works on a partial image too. */
 export function readImageLabel(image: Uint8Array): { model: string; version: string } | undefined {
@@ -18,7 +15,7 @@ export function readImageLabel(image: Uint8Array): { model: string; version: str
 
 /** Whether a labelled image is whole, as it left the build. */
 export function isImageIntact(image: Uint8Array): boolean {
-  const view = new DataView(image.buffer, image.byteOffset, image.byteLength);
+  const view = viewOf(image);
   return (
     view.getUint32(IMAGE_LAYOUT.size) === image.length &&
     view.getUint32(IMAGE_LAYOUT.crc) === crc32(image.subarray(IMAGE_LAYOUT.body))

@@ -1,3 +1,5 @@
+import { uint32Bytes, viewOf } from '../bytes';
+
 /** The first byte of each packet. Every message fits 20 bytes; see docs/firmware.md. */
 export const FIRMWARE_OP = { begin: 0x20, data: 0x21, seek: 0x22, commit: 0x23, receipt: 0x28 };
 export const RECEIPT_STATUSES = ['ok', 'gap', 'wrongModel', 'tooLarge', 'rejected'] as const;
@@ -17,13 +19,11 @@ export interface Receipt {
   crc: number;
 }
 
-const uint32 = (value: number) => [value >>> 24, value >>> 16, value >>> 8, value];
-
 export const beginPacket = (tag: number, size: number, sha256: Uint8Array) =>
-  Uint8Array.of(FIRMWARE_OP.begin, tag, ...uint32(size), ...sha256.subarray(0, HASH_IN_BEGIN));
+  Uint8Array.of(FIRMWARE_OP.begin, tag, ...uint32Bytes(size), ...sha256.subarray(0, HASH_IN_BEGIN));
 
 export const seekPacket = (tag: number, offset: number) =>
-  Uint8Array.of(FIRMWARE_OP.seek, tag, ...uint32(offset));
+  Uint8Array.of(FIRMWARE_OP.seek, tag, ...uint32Bytes(offset));
 
 export const commitPacket = (tag: number, sha256: Uint8Array) =>
   Uint8Array.of(FIRMWARE_OP.commit, tag, ...sha256.subarray(HASH_IN_BEGIN));
@@ -38,7 +38,7 @@ export function dataPacket(offset: number, bytes: Uint8Array): Uint8Array {
 /** Undefined for the bulk channel's other traffic. */
 export function decodeReceipt(packet: Uint8Array): Receipt | undefined {
   if (packet[0] !== FIRMWARE_OP.receipt || packet.length < RECEIPT_BYTES) return undefined;
-  const view = new DataView(packet.buffer, packet.byteOffset, packet.length);
+  const view = viewOf(packet);
   return {
     tag: view.getUint8(1),
     status: RECEIPT_STATUSES[view.getUint8(2)] ?? 'rejected',

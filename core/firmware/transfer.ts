@@ -1,8 +1,8 @@
+import { crc32 } from '../bytes';
 import type { Clock } from '../clock';
 import type { RadioLink } from '../link/radio';
 import { openUpdateChannel } from './channel';
 import { FirmwareError } from './failure';
-import { crc32 } from './image';
 import {
   beginPacket,
   CHECKPOINT_BYTES,

@@ -1,6 +1,6 @@
 import { unsafeUniformIntDistribution, xoroshiro128plus } from 'pure-rand';
 import { describe, expect, it } from 'vitest';
-import { chunks } from '../protocol/messages';
+import { chunks } from '../bytes';
 import { crc16 } from './crc16';
 import { encodeRequest, readRequest, sealFrame, wordsToBytes, WRITE } from './frames';
 import { createReplyReader } from './replyReader';

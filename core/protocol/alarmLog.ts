@@ -1,7 +1,8 @@
 import type { Episode } from '../alarms/episode';
+import { chunks, viewOf } from '../bytes';
 import { SECOND } from '../clock';
 import type { Unit } from '../link/unit';
-import { chunks, OPCODES, viewOf } from './messages';
+import { OPCODES } from './messages';
 
 const ENTRY_BYTES = 10;
 

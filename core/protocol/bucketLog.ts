@@ -1,8 +1,9 @@
+import { chunks, uint32Bytes, viewOf } from '../bytes';
 import type { Bucket } from '../energy/bucket';
 import { RequestError } from '../link/errors';
 import type { Unit } from '../link/unit';
 import { decodeRecord, RECORD_BYTES } from './logRecord';
-import { bodyBytesIn, chunks, OPCODES, uint32Bytes, viewOf } from './messages';
+import { bodyBytesIn, OPCODES } from './messages';
 import { timeBytes } from './unitClock';
 
 /** A page is about what one connection interval carries. */

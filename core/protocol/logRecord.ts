@@ -1,8 +1,8 @@
+import { viewOf } from '../bytes';
 import { SECOND } from '../clock';
 import { BUCKET_MS, type Bucket, type Flow, type Metric } from '../energy/bucket';
 import { scaled } from '../profiles/fields';
 import { isPlausible } from '../values';
-import { viewOf } from './messages';
 
 export const RECORD_BYTES = 78;
 export const ABSENT_STAT = -0x8000;

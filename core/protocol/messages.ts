@@ -1,4 +1,4 @@
-import { crc32 } from '../firmware/image';
+import { chunks, crc32, uint32Bytes, viewOf } from '../bytes';
 
 /** The first byte of every bulk packet. A reply carries the opcode of its request. */
 export const OPCODES = {
@@ -26,18 +26,6 @@ const CRC_BYTES = 4;
 const FIRST = 0x01;
 const LAST = 0x02;
 const MAX_MESSAGE_BYTES = 2048;
-
-export const viewOf = (bytes: Uint8Array) =>
-  new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
-
-export const uint32Bytes = (value: number) =>
-  [24, 16, 8, 0].map((shift) => (value >>> shift) & 0xff);
-
-/** `bytes` in pieces of `size`. The last can be shorter. */
-export const chunks = (bytes: Uint8Array, size: number) =>
-  Array.from({ length: Math.ceil(bytes.length / size) }, (_, index) =>
-    bytes.subarray(index * size, (index + 1) * size),
-  );
 
 /** How long a body can be to fit this many packets. */
 export const bodyBytesIn = (packets: number, packetBytes: number) =>

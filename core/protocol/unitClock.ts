@@ -1,6 +1,7 @@
+import { uint32Bytes } from '../bytes';
 import { SECOND } from '../clock';
 import type { Unit } from '../link/unit';
-import { OPCODES, uint32Bytes } from './messages';
+import { OPCODES } from './messages';
 
 /** A time as units keep it: whole seconds since the Unix epoch, in 32 bits. */
 export const timeBytes = (at: number) =>

@@ -1,8 +1,9 @@
 import { z } from 'zod';
+import { viewOf } from '../bytes';
 import { SECOND, sleep } from '../clock';
 import { RequestError } from '../link/errors';
 import type { Unit } from '../link/unit';
-import { OPCODES, viewOf } from './messages';
+import { OPCODES } from './messages';
 
 /** By their number on the wire. */
 export const WIFI_STATES = [

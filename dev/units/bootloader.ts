@@ -1,7 +1,8 @@
 import { createHash } from 'node:crypto';
 import { MAX_IMAGE_BYTES } from '@sunberth/core/api/firmware';
+import { crc32 } from '@sunberth/core/bytes';
 import type { Clock } from '@sunberth/core/clock';
-import { crc32, isImageIntact, readImageLabel } from '@sunberth/core/firmware/image';
+import { isImageIntact, readImageLabel } from '@sunberth/core/firmware/image';
 import {
   CHECKPOINT_BYTES,
   DATA_HEADER_BYTES,

@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import { imagePath, type FirmwareRelease } from '@sunberth/core/api/firmware';
-import { crc32, IMAGE_LAYOUT, IMAGE_MAGIC } from '@sunberth/core/firmware/image';
+import { crc32 } from '@sunberth/core/bytes';
+import { IMAGE_LAYOUT, IMAGE_MAGIC } from '@sunberth/core/firmware/image';
 
 interface ImageOptions {
   model: string;

@@ -1,3 +1,4 @@
+import { uint32Bytes, viewOf } from '@sunberth/core/bytes';
 import { SECOND, type Clock } from '@sunberth/core/clock';
 import type { Bucket } from '@sunberth/core/energy/bucket';
 import { wordsToBytes } from '@sunberth/core/link/frames';
@@ -9,7 +10,7 @@ import {
   RECORD_FLOWS,
   RECORD_METRICS,
 } from '@sunberth/core/protocol/logRecord';
-import { OPCODES, uint32Bytes, viewOf, type Message } from '@sunberth/core/protocol/messages';
+import { OPCODES, type Message } from '@sunberth/core/protocol/messages';
 import { timeBytes } from '@sunberth/core/protocol/unitClock';
 import { readText, textBytes, WIFI_STATES } from '@sunberth/core/protocol/wifi';
 import { EXCEPTIONS } from './modbusServer';

@@ -1,6 +1,6 @@
+import { chunks } from '@sunberth/core/bytes';
 import type { Cancel, Clock } from '@sunberth/core/clock';
 import { RadioError, type BytePipe, type RadioLink } from '@sunberth/core/link/radio';
-import { chunks } from '@sunberth/core/protocol/messages';
 import { createNanoEvents } from 'nanoevents';
 import type { SimulatedUnit } from './simulatedUnit';
 
