@@ -36,3 +36,18 @@ describe('a shared dump', () => {
     ]);
   });
 });
+
+describe('inspecting a dump', () => {
+  it('does not pass a guess at the system voltage off as known', async () => {
+    const unit = sampleDump('controller', { registers: { 0x101: [405] } });
+    expect(await inspectUnit(unit)).toMatchObject({
+      guessedSystemV: 36,
+      parameters: { absorptionV: 43.2 },
+    });
+  });
+
+  it('does not report an empty hub when two units have one address', async () => {
+    const units = [sampleDump('battery'), sampleDump('battery')];
+    await expect(inspectDump({ units })).rejects.toThrow('same address');
+  });
+});

@@ -31,7 +31,10 @@ export const dumpSchema = z.object({
         days: z.array(z.union([wordsSchema.element, wordsSchema])).optional(),
       }),
     )
-    .max(ANY_ADDRESS),
+    .refine(
+      (units) => new Set(units.map(({ address }) => address)).size === units.length,
+      'Two units have the same address',
+    ),
 });
 export type Dump = z.infer<typeof dumpSchema>;
 
