@@ -25,6 +25,8 @@ export function createBlockReader({ lacks, remember, marker, readWhenIdle }: Blo
   /** A read that was answered once is never written off for a later silence. */
   const served = new Set<string>();
   const suspected = new Set<string>();
+  /** A unit that has answered nothing is absent, which says nothing of what it lacks. */
+  let hasAnswered = false;
 
   /** The queue drains between tries, so "ignored" means that the unit answered other reads. */
   async function attempt(read: Read, span: Span, tries: number) {
@@ -32,6 +34,7 @@ export function createBlockReader({ lacks, remember, marker, readWhenIdle }: Blo
       try {
         const words = await read(...span);
         served.add(keyOf(span));
+        hasAnswered = true;
         return words;
       } catch (error) {
         if (served.has(keyOf(span))) throw error;
@@ -48,7 +51,7 @@ export function createBlockReader({ lacks, remember, marker, readWhenIdle }: Blo
     suspected.add(key);
     const outcome = await attempt(readWhenIdle, span, SILENCES_TO_CONFIRM).catch(() => undefined);
     suspected.delete(key);
-    if (typeof outcome === 'string') remember({ ...lacks(), [key]: outcome });
+    if (typeof outcome === 'string' && hasAnswered) remember({ ...lacks(), [key]: outcome });
   }
 
   /**
@@ -75,10 +78,11 @@ export function createBlockReader({ lacks, remember, marker, readWhenIdle }: Blo
         spans.filter(([first, count]) => register >= first && register < first + count);
       const missing = (span: Span) => range(...span).filter((each) => !registers.has(each));
       const essential = holding(marker()).at(-1);
+      if (essential) served.add(keyOf(essential));
 
       for (const span of spans) {
         if (missing(span).length === 0) continue;
-        const words = await (span === essential ? read(...span) : readUnlessLacking(span));
+        const words = await readUnlessLacking(span);
         words.forEach((word, index) => registers.set(span[0] + index, word));
       }
       // What is only suspected to be lacking is left unknown.

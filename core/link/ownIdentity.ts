@@ -2,7 +2,7 @@ import { spanOf } from '../profiles/fields';
 import { readDescription } from '../protocol/description';
 import { ownProfile } from '../protocol/ownProfile';
 import { OWN_ADDRESS } from '../protocol/registers';
-import { ifUnserved, withRetries, wordsOf } from './errors';
+import { failedWith, ifUnserved, withRetries, wordsOf } from './errors';
 import { readRequest, type Read } from './frames';
 import { strangerAt } from './identify';
 import type { Queue } from './queue';
@@ -29,5 +29,5 @@ export function readOwnIdentity(queue: Queue, radioName?: string) {
     const described = isOurs && (await readDescription(reader(ownProfile.marker)));
     return described || strangerAt(OWN_ADDRESS, radioName);
   }
-  return ask().catch(ifUnserved);
+  return ask().catch((error) => (failedWith(error, 'silent') ? undefined : ifUnserved(error)));
 }

@@ -16,9 +16,12 @@ async function connectDisturbed(disturb) {
   const answer = (frame) => {
     const reply = device.answer(frame);
     const isDescription = bytesToWords(frame)[1] === DESCRIPTION.register;
-    return isDescription ? disturb(reply, watch.peripheral.conditions) : reply;
+    conditions.delayMs = 0;
+    return isDescription ? disturb(reply, conditions) : reply;
   };
+  let conditions = {};
   const watch = watchUnits([{ ...device, answer }], { clock });
+  conditions = watch.peripheral.conditions;
   await clock.advance(MINUTE);
   return watch;
 }
@@ -56,8 +59,11 @@ describe('a unit of our protocol', () => {
     expect(found[0].identity.channelNames).toEqual(['Lights', 'Water pump', 'Fridge', 'Roof fan']);
   });
 
-  it('is not listed a second time, as a stranger, because its description was lost', async () => {
-    const { found, silences } = await connectDisturbed(() => undefined);
+  it.each([
+    ['its description was lost', () => undefined],
+    ['it fell silent', (_reply, conditions) => void (conditions.silent = true)],
+  ])('is not listed a second time, as a stranger, because %s', async (_what, disturb) => {
+    const { found, silences } = await connectDisturbed(disturb);
     expect([found.length, silences.length]).toEqual([0, 1]);
   });
 

@@ -1,7 +1,7 @@
 import type { Sample } from '@sunberth/core/device';
 import { bytesToWords } from '@sunberth/core/link/frames';
 import { openSession } from '@sunberth/core/link/session';
-import type { Unit, UnitIdentity } from '@sunberth/core/link/unit';
+import { unitIdentitySchema, type Unit, type UnitIdentity } from '@sunberth/core/link/unit';
 import { createVirtualClock, type VirtualClock } from '../virtualClock';
 import { createOwnUnit, type OwnUnitOptions } from './ownUnit';
 import { createPeripheral } from './peripheral';
@@ -50,6 +50,21 @@ export function watchUnits(units: SimulatedUnit[], options: WatchOptions = {}) {
   const latest = (address: number) => samples.filter((sample) => sample.address === address).at(-1);
   return { clock, peripheral, session, found, samples, latest, requests, silences };
 }
+
+export async function watchFor(ms: number, units: SimulatedUnit[], options?: WatchOptions) {
+  const watch = watchUnits(units, options);
+  await watch.clock.advance(ms);
+  return watch;
+}
+
+/** The identities as the phone stores and loads them. */
+export const stored = ({ found }: { found: Unit[] }) =>
+  found.map(({ identity }) => unitIdentitySchema.parse(JSON.parse(JSON.stringify(identity))));
+
+/** Loses the replies to reads that start at these registers, while the set holds them. */
+export const losing = (unit: SimulatedUnit, lost: Set<unknown>): SimulatedUnit => ({
+  answer: (frame) => (lost.has(bytesToWords(frame)[1]) ? undefined : unit.answer(frame)),
+});
 
 /** A session with one unit of our protocol, by default a CU4, that has given its first sample. */
 export function watchOwnUnit(options: Partial<OwnUnitOptions> & WatchOptions = {}) {
