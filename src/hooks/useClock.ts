@@ -1,6 +1,7 @@
 import { SECOND } from '@sunberth/core/clock';
-import { useCallback, useSyncExternalStore } from 'react';
+import { useCallback } from 'react';
 import { useServices } from '../context/ServicesContext';
+import { useWhileShown } from './useWhileShown';
 
 /**
  * A coarse value that follows from the time, such as "4 min ago" or the start of today. It is
@@ -20,5 +21,5 @@ export function useClock<T extends string | number | boolean | undefined>(
     },
     [clock],
   );
-  return useSyncExternalStore(subscribe, () => derive(clock.now()));
+  return useWhileShown(subscribe, () => derive(clock.now()));
 }

@@ -1,6 +1,8 @@
-import { useStore } from 'zustand';
 import { useServices } from '../../context/ServicesContext';
+import { useWhileShown } from '../../hooks/useWhileShown';
 import type { Device } from '../../services/devices/device';
 
-export const useLink = ({ radio }: Device) =>
-  useStore(useServices().bluetooth.store, ({ links }) => radio && links[radio.id]);
+export function useLink({ radio }: Device) {
+  const { store } = useServices().bluetooth;
+  return useWhileShown(store.subscribe, () => radio && store.getState().links[radio.id]);
+}

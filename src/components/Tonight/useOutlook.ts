@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 import { useServices } from '../../context/ServicesContext';
 import { useClock } from '../../hooks/useClock';
 import { useDerived } from '../../hooks/useDerived';
+import { useWhileShown } from '../../hooks/useWhileShown';
 import type { Group } from '../../services/rigs/rigsService';
 
 export const VERDICT_LOOKS = {
@@ -26,7 +27,7 @@ export function useOutlook<T>(group: Group, pick: (outlook: Outlook | undefined)
   const minute = useClock((now) => now - (now % MINUTE));
   const stale = useDerived(telemetry.store, () => tonight.bankOf(group).stale);
   const entered = useStore(rigs.store, ({ banks }) => banks[group.id]);
-  useStore(tonight.store, (studies) => studies[group.id]);
+  useWhileShown(tonight.store.subscribe, () => tonight.store.getState()[group.id]);
 
   useEffect(() => {
     // Stale values give no forecast, so a start from the cache reads no history.

@@ -10,7 +10,7 @@ import type { StorageService } from '../storage/storageService';
 import { deriveStatus, readingsSchema, type DeviceStatus, type Readings } from './status';
 
 const SAVE_EVERY_MS = MINUTE;
-export const UNKNOWN_STATUS: DeviceStatus = { connection: 'offline', stale: true };
+const UNKNOWN_STATUS: DeviceStatus = { connection: 'offline', stale: true };
 
 interface Dependencies {
   platform: Pick<Platform, 'clock' | 'lifecycle'>;
