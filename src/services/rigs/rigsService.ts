@@ -1,6 +1,7 @@
-import { combineRig } from '@sunberth/core/rig/combine';
+import { combineRig, type RigPicture } from '@sunberth/core/rig/combine';
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
 import type { BaseServices } from '../baseServices';
 
 const rigSchema = z.object({ id: z.string(), name: z.string(), deviceIds: z.array(z.string()) });
@@ -26,6 +27,7 @@ export async function createRigsService({ platform, storage, devices, telemetry 
   const record = storage.durable('rigs', { version: 1, schema: stateSchema });
   const stored = await record.load();
   const store = createStore<State>(() => stored ?? { rigs: [], banks: {}, offerDeclined: false });
+  const pictures = new WeakMap<Group, { basis: object[]; combined: RigPicture }>();
 
   function update(change: Partial<State>) {
     store.setState(change);
@@ -49,6 +51,21 @@ export async function createRigsService({ platform, storage, devices, telemetry 
     update({ banks: { ...banks, [groupId]: { ...banks[groupId], ...settings } } });
   }
 
+  /** Several parts of a screen ask after each sample, and all but the first get the same answer. */
+  function picture(group: Group): RigPicture {
+    const basis = [devices.store.getState().devices, telemetry.store.getState()];
+    const last = pictures.get(group);
+    if (last && shallow(last.basis, basis)) return last.combined;
+    const combined = combineRig(
+      group.deviceIds.flatMap((id) => {
+        const device = devices.get(id);
+        return device ? { id, type: device.type, ...telemetry.status(id) } : [];
+      }),
+    );
+    pictures.set(group, { basis, combined });
+    return combined;
+  }
+
   devices.events.on('removed', (id) => setRigs(rigsWithout([id])));
 
   return {
@@ -68,12 +85,6 @@ export async function createRigsService({ platform, storage, devices, telemetry 
       setRigs(rigsWithout(rig.deviceIds).map((one) => (one.id === rig.id ? rig : one))),
     remove: (id: string) => setRigs(store.getState().rigs.filter((rig) => rig.id !== id)),
     declineOffer: () => update({ offerDeclined: true }),
-    picture: ({ deviceIds }: Group) =>
-      combineRig(
-        deviceIds.flatMap((id) => {
-          const device = devices.get(id);
-          return device ? { id, type: device.type, ...telemetry.status(id) } : [];
-        }),
-      ),
+    picture,
   };
 }

@@ -84,7 +84,7 @@ export function createStorageService(storage: KeyValueStorage) {
    */
   function durable<T>(key: string, format: Format<T>): StoredRecord<T> {
     const slots = [key, `${key}.copy`].map((name) => ({ name, revision: 0 }));
-    const oldestFirst = () => slots.sort((a, b) => a.revision - b.revision);
+    const oldestFirst = () => [...slots].sort((a, b) => a.revision - b.revision);
     const newestRevision = () => Math.max(...slots.map((slot) => slot.revision));
 
     async function writeBoth(value: T) {
@@ -100,13 +100,10 @@ export function createStorageService(storage: KeyValueStorage) {
     return {
       async load() {
         await queues.get(key);
-        const copies = await Promise.all(
-          slots.map(async (slot) => {
-            const copy = unseal(format, await storage.get(slot.name));
-            slot.revision = copy?.revision ?? 0;
-            return copy;
-          }),
-        );
+        const texts = await Promise.all(slots.map(({ name }) => storage.get(name)));
+        const opened = new Map([...new Set(texts)].map((text) => [text, unseal(format, text)]));
+        const copies = texts.map((text) => opened.get(text));
+        slots.forEach((slot, index) => (slot.revision = copies[index]?.revision ?? 0));
         return copies.find((copy) => copy?.revision === newestRevision())?.data;
       },
       save: (value) => write(key, () => writeBoth(value), true),
