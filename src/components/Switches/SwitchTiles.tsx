@@ -7,14 +7,14 @@ import { Icon } from '../ui/Icon';
 import { Spinner } from '../ui/Spinner';
 import { ToggleMark } from '../ui/Toggle';
 import { Touchable } from '../ui/Touchable';
-import { useTextScale } from '../ui/useTextScale';
+import { useLargeText } from '../ui/useTextScale';
 import { CHANNEL_ICONS } from './channelIcons';
 import { useChannel } from './useChannel';
 
 function SwitchTile({ device, index }: { device: Device; index: number }) {
   const { name, icon, on, pending, disabled, stateText, control } = useChannel(device, index);
   const { tint } = useColors();
-  const flexBasis = useTextScale() > 1.4 ? '100%' : '40%';
+  const flexBasis = useLargeText() ? '100%' : '40%';
   const lit = on && !disabled;
   return (
     <Touchable

@@ -13,7 +13,7 @@ export function AppText({ variant = 'body', tone = 'text', centered, style, ...r
   const color = useColors()[tone];
   return (
     <Text
-      maxFontSizeMultiplier={MAX_TEXT_SCALE}
+      maxFontSizeMultiplier={variant === 'heading' ? 1.6 : MAX_TEXT_SCALE}
       style={[Typography[variant], { color }, centered && { textAlign: 'center' }, style]}
       {...rest}
     />

@@ -1,12 +1,10 @@
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Platform, StyleSheet, View } from 'react-native';
-import { Menu } from 'react-native-paper';
+import { StyleSheet, View } from 'react-native';
 import { Layout } from '../../constants/Layout';
-import { useColors } from '../../context/ThemeContext';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
+import { PopUp } from './PopUp';
 import { Touchable } from './Touchable';
 
 interface MenuItem {
@@ -24,66 +22,45 @@ interface Props {
 
 export function HeaderMenu({ items, icon = 'dots-vertical', label }: Props) {
   const { t } = useTranslation();
-  const borderColor = useColors().line;
-  const [open, setOpen] = useState(false);
-
-  // Paper closes the menu on Android's back button, but lets the same press leave the screen too.
-  useEffect(() => {
-    if (!open || Platform.OS !== 'android') return;
-    const listening = BackHandler.addEventListener('hardwareBackPress', () => {
-      setOpen(false);
-      return true;
-    });
-    return () => listening.remove();
-  }, [open]);
-
-  const anchor = (
-    <IconButton
-      icon={icon}
-      tone="onHeader"
-      label={label ?? t('action.more')}
-      onPress={() => setOpen(true)}
-    />
-  );
-  if (!open) return anchor;
-
-  const choose = (item: MenuItem) => {
-    setOpen(false);
-    item.onPress();
-  };
   return (
-    <Menu
-      visible
-      anchor={anchor}
-      anchorPosition="bottom"
-      onDismiss={() => setOpen(false)}
-      overlayAccessibilityLabel={t('action.close')}
-      contentStyle={[styles.menu, { borderColor }]}
+    <PopUp
+      button={(opener) => (
+        <IconButton
+          icon={icon}
+          tone="onHeader"
+          label={label ?? t('action.more')}
+          onPress={opener.onPress}
+        />
+      )}
     >
-      <View role="menu">
-        {items.map(
-          (item) =>
-            item && (
-              <Touchable
-                key={item.label}
-                role="menuitem"
-                onPress={() => choose(item)}
-                style={styles.item}
-              >
-                <Icon name={item.icon} tone="muted" />
-                <AppText variant="label" style={styles.label}>
-                  {item.label}
-                </AppText>
-              </Touchable>
-            ),
-        )}
-      </View>
-    </Menu>
+      {(close) => (
+        <View role="menu">
+          {items.map(
+            (item) =>
+              item && (
+                <Touchable
+                  key={item.label}
+                  role="menuitem"
+                  onPress={() => {
+                    close();
+                    item.onPress();
+                  }}
+                  style={styles.item}
+                >
+                  <Icon name={item.icon} tone="muted" />
+                  <AppText variant="label" style={styles.label}>
+                    {item.label}
+                  </AppText>
+                </Touchable>
+              ),
+          )}
+        </View>
+      )}
+    </PopUp>
   );
 }
 
 const styles = StyleSheet.create({
-  menu: { borderWidth: 1, borderRadius: Layout.listRadius, maxWidth: 300 },
   item: {
     flexDirection: 'row',
     alignItems: 'center',

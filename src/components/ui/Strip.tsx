@@ -22,11 +22,16 @@ export function Strip({ icon, label, detail, tone = 'text' }: Props) {
     <View style={[styles.strip, { backgroundColor, paddingHorizontal }]}>
       <View role="status" aria-live="polite" style={styles.state}>
         {icon && <Icon name={icon} size={16} tone={tone} />}
-        <AppText variant="captionStrong" tone={tone} style={styles.label}>
+        <AppText
+          variant="captionStrong"
+          tone={tone}
+          maxFontSizeMultiplier={1.4}
+          style={styles.label}
+        >
           {label}
         </AppText>
       </View>
-      <AppText variant="caption" tone={warns ? tone : 'muted'}>
+      <AppText variant="caption" tone={warns ? tone : 'muted'} maxFontSizeMultiplier={1.4}>
         {detail}
       </AppText>
     </View>
