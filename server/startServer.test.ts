@@ -1,12 +1,12 @@
 import { getAccount, login, register, updateAccount } from '@sunberth/core/api/accounts';
 import { bindDevice } from '@sunberth/core/api/devices';
 import { getHealth } from '@sunberth/core/api/health';
-import { execFileSync } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { get } from 'node:https';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { generate } from 'selfsigned';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { createApiCaller } from '../dev/server/apiCaller';
 import { codeIn } from '../dev/server/mailbox';
@@ -15,7 +15,7 @@ import { spawnServer } from '../dev/server/serverProcess';
 import { createTestDatabase } from '../dev/server/testDatabase';
 import { serverEnvironment, startTestServer } from '../dev/server/testServer';
 import { transaction } from './database/pool';
-import { signal } from './database/signals';
+import { SIGNAL_CHANNEL } from './database/signals';
 import { createLog } from './log';
 import { startServer } from './startServer';
 
@@ -56,7 +56,7 @@ test('a database outage gives 503, and requests, signals and mail all come back'
   await server.database.setReachable(true);
   expect(await outcome(account.call(getAccount, {}))).toBe('accepted');
   await expect.poll(() => woken.mock.calls.length, patiently).toBe(1);
-  await signal(server.db, 'topic');
+  await server.db.query(`NOTIFY ${SIGNAL_CHANNEL}, 'topic'`);
   await expect.poll(() => woken.mock.calls.length, patiently).toBe(2);
   await server.call(register, { body: { email: 'after@example.com', password: 'back again' } });
   expect(codeIn(await server.mailbox.take('after@example.com'))).not.toBe('');
@@ -87,16 +87,17 @@ test('SIGTERM does not cut off a request that was accepted', async () => {
 test('with a certificate it speaks HTTPS and no plain HTTP', async () => {
   const folder = mkdtempSync(join(tmpdir(), 'sunberth-'));
   onTestFinished(() => rmSync(folder, { recursive: true }));
-  const request = 'req -x509 -newkey rsa:2048 -nodes -subj /CN=test -keyout key -out cert';
-  execFileSync('openssl', [...request.split(' '), '-addext', 'subjectAltName=IP:127.0.0.1'], {
-    cwd: folder,
-    stdio: 'ignore',
+  const pems = await generate([{ name: 'commonName', value: 'test' }], {
+    keyType: 'ec',
+    algorithm: 'sha256',
+    extensions: [{ name: 'subjectAltName', altNames: [{ type: 7, ip: '127.0.0.1' }] }],
   });
   const environment = { TLS_CERT_FILE: join(folder, 'cert'), TLS_KEY_FILE: join(folder, 'key') };
+  writeFileSync(environment.TLS_CERT_FILE, pems.cert);
+  writeFileSync(environment.TLS_KEY_FILE, pems.private);
   const { url } = await start({ environment });
 
-  const ca = readFileSync(environment.TLS_CERT_FILE);
-  const [answer] = await once(get(`${url}/health`, { ca, agent: false }), 'response');
+  const [answer] = await once(get(`${url}/health`, { ca: pems.cert, agent: false }), 'response');
   expect(answer.resume().statusCode).toBe(200);
   expect(answer.headers).toHaveProperty('strict-transport-security');
   await expect(fetch(`${url.replace('https', 'http')}/health`)).rejects.toThrow();

@@ -29,20 +29,24 @@ export async function createTestDatabase() {
   await maintain(`CREATE DATABASE ${name} TEMPLATE template0 ENCODING 'UTF8'`);
 
   const cutConnections = async () => {
-    await maintain('SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1', [
-      name,
-    ]);
+    // Only a superuser may end autovacuum's, which also rules out DROP DATABASE's FORCE.
+    await maintain(
+      'SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1 AND usename = user',
+      [name],
+    );
+  };
+  /** An outage of this database alone, which leaves the others on its server running. */
+  const setReachable = async (reachable: boolean) => {
+    await maintain(`ALTER DATABASE ${name} ALLOW_CONNECTIONS ${reachable}`);
+    if (!reachable) await cutConnections();
   };
   return {
     url: withDatabase(name),
     cutConnections,
-    /** An outage of this database alone, which leaves the others on its server running. */
-    setReachable: async (reachable: boolean) => {
-      await maintain(`ALTER DATABASE ${name} ALLOW_CONNECTIONS ${reachable}`);
-      if (!reachable) await cutConnections();
-    },
+    setReachable,
     drop: async () => {
-      await maintain(`DROP DATABASE IF EXISTS ${name} WITH (FORCE)`);
+      await setReachable(false);
+      await maintain(`DROP DATABASE ${name}`);
     },
   };
 }

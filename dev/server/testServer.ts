@@ -26,7 +26,12 @@ export async function startTestServer(
   const mailbox = await startMailbox();
   const cleanUp = () => Promise.all([mailbox.stop(), database.drop()]);
 
-  const environment = { ...serverEnvironment(database.url, mailbox.url), ...options.environment };
+  const environment = {
+    ...serverEnvironment(database.url, mailbox.url),
+    // Test files run side by side, within PostgreSQL's default of 100 connections.
+    DATABASE_POOL_SIZE: '5',
+    ...options.environment,
+  };
   const { url, context, stop } = await startServer(readSettings(environment), options).catch(
     async (error: unknown) => {
       await cleanUp();
