@@ -9,10 +9,12 @@ export type Translate = (key: string, values?: Record<string, unknown>) => strin
 function readNamespaces(language: Language): ResourceLanguage {
   const folder = new URL(`../core/locales/${language}/`, import.meta.url);
   return Object.fromEntries(
-    readdirSync(folder).map((file) => [
-      basename(file, '.json'),
-      JSON.parse(readFileSync(new URL(file, folder), 'utf8')),
-    ]),
+    readdirSync(folder)
+      .filter((file) => file.endsWith('.json'))
+      .map((file) => [
+        basename(file, '.json'),
+        JSON.parse(readFileSync(new URL(file, folder), 'utf8')),
+      ]),
   );
 }
 

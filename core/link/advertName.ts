@@ -20,3 +20,6 @@ const NAME_PREFIXES: [RegExp, DeviceType][] = [
 export function typeFromName(name: string | undefined): DeviceType | undefined {
   return NAME_PREFIXES.find(([prefix]) => prefix.test(name ?? ''))?.[1];
 }
+
+/** The code of one of our models starts with CU2, CU4, INV, MPPT or BMS. */
+export const typeOfModel = (model: string) => typeFromName(`SB-${model}`);

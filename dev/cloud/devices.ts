@@ -51,14 +51,7 @@ export function mountDevices({ serve, clock, units, devices }: Memory): void {
     const bound = withSerial(devices, serial);
     if (bound && bound.accountId !== accountId) throw new ApiError('already_bound');
     const binding = bound ?? { id: ++lastId, boundAt: new Date(clock.now()), samples: [] };
-    const device = {
-      ...binding,
-      accountId,
-      unit,
-      serial,
-      type: unit.type,
-      nickname: body.nickname,
-    };
+    const device = { ...binding, accountId, unit, serial, nickname: body.nickname };
     devices.set(String(device.id), device);
     return describe(device);
   });

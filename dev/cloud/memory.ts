@@ -12,6 +12,8 @@ export type MemoryUnit = Pick<
 
 export interface MemoryDevice extends OwnedDevice {
   accountId: string;
+  nickname: string;
+  boundAt: Date;
   unit: MemoryUnit;
   /** Oldest first. */
   samples: (Sample & { intervalMs: number })[];

@@ -1,5 +1,6 @@
 import { systemClock } from '@sunberth/core/clock';
-import { assumedCapabilities, issueCredentials, typeOfModel } from '../../server/devices/registry';
+import { typeOfModel } from '@sunberth/core/link/advertName';
+import { assumedCapabilities, issueCredentials } from '../../server/devices/registry';
 import { answerErrors } from '../../server/http/answer';
 import { createApp, refuseUnknownPath } from '../../server/http/app';
 import { listen } from '../../server/http/listen';
@@ -29,7 +30,7 @@ export async function startMemoryCloud({ clock = systemClock } = {}) {
       middleware: [],
       findUser(sessionId) {
         const accountId = memory.sessions.get(sessionId);
-        return accountId ? { accountId, sessionId } : undefined;
+        return accountId && memory.accounts.has(accountId) ? { accountId, sessionId } : undefined;
       },
       findUnit(secret) {
         const unit = memory.units.get(secret);

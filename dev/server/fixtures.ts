@@ -1,5 +1,6 @@
 import type { AccountPreferences } from '@sunberth/core/api/accounts';
 import type { Clock } from '@sunberth/core/clock';
+import { typeOfModel } from '@sunberth/core/link/advertName';
 import { randomUUID } from 'node:crypto';
 import type { Pool } from 'pg';
 import { insertAccount, markConfirmed } from '../../server/accounts/accounts';
@@ -7,7 +8,7 @@ import { hashPassword } from '../../server/accounts/passwords';
 import { createSessions } from '../../server/accounts/sessions';
 import { transaction } from '../../server/database/pool';
 import { bind } from '../../server/devices/binding';
-import { registerUnit, typeOfModel } from '../../server/devices/registry';
+import { registerUnit } from '../../server/devices/registry';
 import { createApiCaller } from './apiCaller';
 
 export const TEST_PASSWORD = 'sunny side up';

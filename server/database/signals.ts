@@ -1,16 +1,11 @@
 import { SECOND, sleep, systemClock, type Cancel } from '@sunberth/core/clock';
 import pg from 'pg';
 import type { Logger } from 'pino';
-import { connectionOptions, type Queryable } from './pool';
+import { connectionOptions } from './pool';
 
-/** For SQL that signals by itself: `pg_notify(channel, topic)`. */
+/** `pg_notify(channel, topic)` wakes the topic's listeners in every process, once it commits. */
 export const SIGNAL_CHANNEL = 'sunberth';
 const RECONNECT_MS = SECOND / 2;
-
-/** Wakes the topic's listeners in every process. In a transaction, it does so on commit. */
-export async function signal(db: Queryable, topic: string): Promise<void> {
-  await db.query('SELECT pg_notify($1, $2)', [SIGNAL_CHANNEL, topic]);
-}
 
 export interface Signals {
   /**

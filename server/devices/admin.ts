@@ -1,9 +1,10 @@
 import { deviceTypeSchema, type DeviceType } from '@sunberth/core/device';
+import { typeOfModel } from '@sunberth/core/link/advertName';
 import { parseSerial } from '@sunberth/core/serial';
 import { InvalidArgumentError, Option, type Command } from 'commander';
 import { runOnDatabase } from '../admin/database';
 import { transaction } from '../database/pool';
-import { registerUnit, typeOfModel } from './registry';
+import { registerUnit } from './registry';
 import { unbind } from './unbinding';
 
 function readModel(typed: string): string {

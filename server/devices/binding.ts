@@ -4,9 +4,7 @@ import { parseSerial } from '@sunberth/core/serial';
 import type { Request } from 'express';
 import type { User } from '../accounts/sessions';
 import type { Queryable } from '../database/pool';
-import { signal } from '../database/signals';
 import { networkOf, type Limit } from '../http/rateLimit';
-import { bindingTopic } from './registry';
 
 const MAX_DEVICES = 1000;
 
@@ -56,7 +54,5 @@ export async function bind(
     MAX_DEVICES,
   ]);
   if (surplus.rowCount) throw new ApiError('too_many_devices');
-
-  await signal(db, bindingTopic(serial));
   return rows[0].id;
 }

@@ -38,17 +38,3 @@ export async function registerUnit(
   );
   return credentials;
 }
-
-/** Signalled when the unit is bound or unbound. */
-export const bindingTopic = (serial: string) => `binding:${serial}`;
-
-const MODEL_FAMILIES: [prefix: string, DeviceType][] = [
-  ['CU2', 'cu2'],
-  ['CU4', 'cu4'],
-  ['INV', 'inverter'],
-  ['MPPT', 'charge_controller'],
-  ['BMS', 'bms'],
-];
-
-export const typeOfModel = (model: string) =>
-  MODEL_FAMILIES.find(([prefix]) => model.startsWith(prefix))?.[1];

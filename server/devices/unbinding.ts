@@ -3,9 +3,7 @@ import pg from 'pg';
 import { z } from 'zod';
 import type { ServerContext } from '../context';
 import type { Queryable } from '../database/pool';
-import { signal } from '../database/signals';
 import { enqueuer } from '../jobs/queue';
-import { bindingTopic } from './registry';
 
 const ERASE_JOB = 'eraseDevices';
 const erasureSchema = z.object({ deviceIds: z.array(z.int()) });
@@ -20,12 +18,11 @@ export async function unbind(
   by: 'id' | 'serial' | 'account_id',
   value: number | string,
 ): Promise<number> {
-  const { rows } = await db.query<{ id: number; serial: string }>(
-    `DELETE FROM devices WHERE ${by} = $1 RETURNING id, serial`,
+  const { rows } = await db.query<{ id: number }>(
+    `DELETE FROM devices WHERE ${by} = $1 RETURNING id`,
     [value],
   );
   if (rows.length === 0) return 0;
-  for (const { serial } of rows) await signal(db, bindingTopic(serial));
   const erasure = { deviceIds: rows.map(({ id }) => id) };
   await queueErasure(db, erasure);
   // Once more, for whatever was being written at this moment.
