@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { readSettings } from './settings';
 
 const required = {
-  DATABASE_URL: 'postgres://sunberth@localhost/sunberth',
+  DATABASE_URL: 'postgres://sunberth@/sunberth?host=/run/postgresql',
   TOKEN_SECRET: 'x'.repeat(32),
   SMTP_URL: 'smtps://localhost',
   PORT: ' 8080\r',
@@ -21,6 +21,7 @@ test.each([
     { DATABASE_URL: 'mysql://user:hunter2@localhost' },
     'DATABASE_URL must be a postgres:// address.',
   ],
+  [{ DATABASE_URL: 'postgres://user:a/b@localhost/db' }, 'DATABASE_URL cannot be read.'],
   [{ TOKEN_SECRET: 'hunter2' }, 'TOKEN_SECRET must be at least 32 characters long.'],
   [{ SMTP_URL: 'localhost:25' }, 'SMTP_URL must be an smtp:// or smtps:// address.'],
   [{ PORT: 'eighty' }, 'PORT must be a whole number from 0 to 65535.'],

@@ -43,7 +43,14 @@ const proxySchema = z.union(
 );
 
 const databaseSchema = z.object({
-  DATABASE_URL: z.string(must('be a postgres:// address')).regex(/^postgres(ql)?:\/\//),
+  DATABASE_URL: z
+    .string(must('be a postgres:// address'))
+    .regex(/^postgres(ql)?:\/\//, { abort: true })
+    // An address for a socket file has a user and no host, which pg accepts.
+    .refine(
+      (url) => URL.canParse(url.replace('@/', '@host/')),
+      'cannot be read. Percent-encode any / ? or # in its password',
+    ),
 });
 
 const environmentSchema = databaseSchema.extend({

@@ -1,5 +1,5 @@
 import { getHealth } from '@sunberth/core/api/health';
-import { MINUTE, systemClock, type Clock } from '@sunberth/core/clock';
+import { MINUTE, SECOND, systemClock, type Clock } from '@sunberth/core/clock';
 import type { RequestHandler } from 'express';
 import helmet from 'helmet';
 import type { Logger } from 'pino';
@@ -47,7 +47,8 @@ export async function startServer(
   const signals = await listenForSignals(databaseUrl, log);
   const db = createPool(databaseUrl, log, {
     max: settings.databasePoolSize,
-    query_timeout: MINUTE,
+    // A database that drops off the network closes nothing. A phone waits no longer than this.
+    query_timeout: 10 * SECOND,
   });
   lifetime.onShutdown(() => db.end());
   lifetime.onShutdown(() => signals.close());

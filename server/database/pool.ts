@@ -44,8 +44,8 @@ export async function transaction<T>(
   }
 }
 
-/** Connection, rollback, resources, operator, read-only standby, closed or missing database. */
-const PASSING_SQL_STATES = /^(08|40|53|57|25006|55000|3D000)/;
+/** Connection, login, rollback, resources, operator, read-only standby, closed or missing database. */
+const PASSING_SQL_STATES = /^(08|28|40|53|57|25006|55000|3D000)/;
 const NETWORK_ERRORS = /^E(CONN|PIPE|TIMEDOUT|HOSTUNREACH|NETUNREACH|NOTFOUND|AI_AGAIN)/;
 /** pg gives these no code. */
 const DRIVER_MESSAGES =
@@ -55,6 +55,8 @@ const DRIVER_MESSAGES =
 export function isDatabaseUnavailable(error: unknown): boolean {
   if (error instanceof pg.DatabaseError) return PASSING_SQL_STATES.test(error.code ?? '');
   if (!(error instanceof Error)) return false;
+  // Such as ENOENT, since a database that stops takes its socket file away.
+  if ('syscall' in error && error.syscall === 'connect') return true;
   return 'code' in error
     ? NETWORK_ERRORS.test(String(error.code))
     : DRIVER_MESSAGES.test(error.message);
