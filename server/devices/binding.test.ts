@@ -55,6 +55,12 @@ describe('binding', () => {
     expect(await guess()).toBe('rate_limited');
   });
 
+  test('binding a fleet all at once does not lock its owner out', async () => {
+    const [owner, units] = [await server.addAccount(), await several(60, server.addUnit)];
+    await Promise.all(units.map(({ serial }) => outcome(bind(owner, serial))));
+    for (const { serial } of units) expect(await outcome(bind(owner, serial))).toBe('accepted');
+  });
+
   test('a renamed device keeps its id, and an unbound one does not get it back', async () => {
     const owner = await server.addAccount();
     const { id, serial } = await server.addDevice(owner);

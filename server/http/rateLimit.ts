@@ -15,10 +15,24 @@ export interface Limit {
 /** The caller's address, or its subnet with IPv6, where one household has billions. */
 export const networkOf = (request: Request) => ipKeyGenerator(request.ip ?? '');
 
-/** Counts an attempt across all processes, and refuses it at the first limit that it exceeds. */
-export async function countAttempt({ db, clock, settings }: ServerContext, ...limits: Limit[]) {
+async function giveBack({ db, log, settings }: ServerContext, limits: Limit[]) {
+  for (const { key } of limits) {
+    await db
+      .query('UPDATE rate_limits SET attempts = attempts - 1 WHERE key = $1 AND attempts > 0', [
+        keyedHash(settings, 'limit', key),
+      ])
+      .catch((err: unknown) => log.warn({ err }, 'an attempt stays counted'));
+  }
+}
+
+/**
+ * Counts an attempt across all processes, and refuses it at the first limit that it exceeds. A
+ * refused one counts nowhere, or it would use up what its caller shares with a whole network.
+ */
+export async function countAttempt(context: ServerContext, ...limits: Limit[]) {
+  const { db, clock, settings } = context;
   const now = clock.now();
-  for (const { key, max, perMs } of limits) {
+  for (const [index, { key, max, perMs }] of limits.entries()) {
     const { rows } = await db.query<{ attempts: number; expiresAt: Date }>(
       `INSERT INTO rate_limits AS r (key, attempts, expires_at) VALUES ($1, 1, $3)
        ON CONFLICT (key) DO UPDATE SET
@@ -29,6 +43,7 @@ export async function countAttempt({ db, clock, settings }: ServerContext, ...li
     );
     const counter = rows[0];
     if (counter && counter.attempts > max) {
+      await giveBack(context, limits.slice(0, index + 1));
       const retryAfterS = (counter.expiresAt.getTime() - now) / SECOND;
       throw new ApiError('rate_limited', undefined, { retryAfterS });
     }
@@ -44,15 +59,8 @@ export async function limitFailures<T>(
   limits: Limit[],
   attempt: () => Promise<T>,
 ): Promise<T> {
-  const { db, log, settings } = context;
   await countAttempt(context, ...limits);
   const result = await attempt();
-  for (const { key } of limits) {
-    await db
-      .query('UPDATE rate_limits SET attempts = attempts - 1 WHERE key = $1', [
-        keyedHash(settings, 'limit', key),
-      ])
-      .catch((err: unknown) => log.warn({ err }, 'a successful attempt stays counted'));
-  }
+  await giveBack(context, limits);
   return result;
 }
