@@ -42,12 +42,16 @@ export function mountNotifications(context: ServerContext): void {
   serve(registerPushToken, ({ user, params }) => saveToken(db, user, params.token));
 
   serve(readOutbox, async ({ user, params, query, response }) => {
-    const cursor = await checkCursor(db, user, params.token, query.cursor);
+    let { cursor } = query;
     const page = await longPoll(context, {
       response,
       topic: outboxTopic(user.accountId),
       holdMs: query.waitS * SECOND,
-      read: () => readMessages(db, user.accountId, cursor),
+      async read() {
+        // Each time, since the phone can sign out while its poll is parked.
+        cursor = await checkCursor(db, user, params.token, cursor);
+        return readMessages(db, user.accountId, cursor);
+      },
     });
     return page ?? { messages: [], cursor };
   });

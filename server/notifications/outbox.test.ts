@@ -1,6 +1,8 @@
+import { logout } from '@sunberth/core/api/accounts';
 import {
   listNotificationPrefs,
   readOutbox,
+  registerPushToken,
   sendTestAlert,
   setNotificationPref,
 } from '@sunberth/core/api/notifications';
@@ -8,6 +10,7 @@ import { MINUTE } from '@sunberth/core/clock';
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 import { startWatchingServer } from '../../dev/alarms/watchedRig';
 import { createTestPhone } from '../../dev/push/testPhone';
+import { outcome } from '../../dev/server/outcome';
 import { transaction } from '../database/pool';
 import { notify } from './notify';
 
@@ -75,12 +78,28 @@ test('a cursor cannot pass a message whose transaction is slow to commit', async
   expect(await rig.heard()).toEqual(['Camper: Test alert', 'Camper: Too cold to charge']);
 });
 
-test('a parked poll is woken by the commit, and does not sit out its time', async () => {
-  const rig = await server.addRig();
+/** Resolves once the server holds the poll, with no timer that could end it. */
+async function park(caller, token) {
   const timers = vi.spyOn(server.clock, 'after').mockReturnValue(() => {});
-  const poll = rig.owner.call(readOutbox, { params: { token: rig.token }, query: { waitS: 7 } });
+  const poll = caller.call(readOutbox, { params: { token }, query: { waitS: 7 } });
   await expect.poll(() => timers.mock.calls.map(([ms]) => ms), PATIENTLY).toContain(7000);
   timers.mockRestore();
+  return { poll };
+}
+
+test('a poll that was parked before a sign-out hears nothing after it', async () => {
+  const rig = await server.addRig();
+  const phone = await server.signIn(rig.owner);
+  await phone.call(registerPushToken, { params: { token: 'leaving' } });
+  const answer = outcome((await park(phone, 'leaving')).poll);
+  await server.call(logout, { body: phone });
+  await rig.live(MINUTE, { faults: [214] });
+  expect(await answer).toBe('not_found');
+});
+
+test('a parked poll is woken by the commit, and does not sit out its time', async () => {
+  const rig = await server.addRig();
+  const { poll } = await park(rig.owner, rig.token);
   await rig.live(MINUTE, { faults: [214] });
   expect((await poll).messages).toMatchObject([{ kind: 'raised', alarm: { code: 214 } }]);
 });
