@@ -138,6 +138,15 @@ test('a keychain that cannot be written does not cost the sign-in at the next st
   expect(await ask(await start())).toBe('accepted');
 });
 
+test('a keychain that cannot be read for a while does not cost the sign-in', async () => {
+  const { cloud, keychain } = await signedInPhone();
+  for (const failing of [true, true, true, false]) {
+    keychain.failing = { read: failing, write: failing };
+    expireAccessTokens();
+    expect(await ask(cloud)).toBe('accepted');
+  }
+});
+
 test('a keychain that is locked at the start is read again in the foreground', async () => {
   const { start, keychain, events } = await signedInPhone();
   keychain.failing.read = true;

@@ -20,16 +20,17 @@ const EMPTY: Contents = { version: 1, toRevoke: [] };
 
 /**
  * The keychain's one value. Each step reads it afresh, since a background task can rotate the
- * tokens too. A keychain that fails counts as empty: the sign-in then lasts until the app closes.
+ * tokens too. One that cannot be read is taken to hold what it last did.
  */
 export function createTokenVault(vault: Vault) {
   let turn: Promise<unknown> = Promise.resolve();
+  let lastKnown = EMPTY;
 
   const load = () =>
     vault
       .read()
-      .then((text) => (text ? contentsSchema.parse(JSON.parse(text)) : EMPTY))
-      .catch(() => EMPTY);
+      .then((text) => (lastKnown = text ? contentsSchema.parse(JSON.parse(text)) : EMPTY))
+      .catch(() => lastKnown);
 
   async function apply(change: (contents: Contents) => Partial<Contents> | false) {
     const before = await load();
@@ -37,10 +38,13 @@ export function createTokenVault(vault: Vault) {
     if (!changes) return;
     const after = { ...before, ...changes };
     const empty = !after.signIn && after.toRevoke.length === 0;
-    // Failing to record a sign-out must not leave the tokens behind.
-    await (empty ? vault.clear() : vault.write(JSON.stringify(after))).catch(() =>
-      after.signIn?.id === before.signIn?.id ? undefined : vault.clear(),
-    );
+    try {
+      await (empty ? vault.clear() : vault.write(JSON.stringify(after)));
+      lastKnown = after;
+    } catch {
+      // Failing to record a sign-out must not leave the tokens behind.
+      if (after.signIn?.id !== before.signIn?.id) await vault.clear();
+    }
   }
 
   return {
