@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { capabilitySchema, deviceTypeSchema, sampleSchema } from '../device';
+import { VALUE_KEYS, type Values } from '../values';
 import { defineRoute } from './route';
 
 export const deviceParams = z.object({ id: z.string() });
@@ -7,8 +8,22 @@ export const deviceParams = z.object({ id: z.string() });
 export const NICKNAME_MAX = 60;
 export const nicknameSchema = z.string().trim().min(1).max(NICKNAME_MAX);
 
+// Units, the server and phones are updated apart, so each leaves out the names that it lacks.
+const knownValuesSchema: z.ZodType<Values> = z.object(
+  Object.fromEntries(VALUE_KEYS.map((key) => [key, z.number().optional()])),
+);
+export const knownCapabilitiesSchema = z
+  .array(z.string())
+  .transform((names) =>
+    [...new Set(names)].flatMap((name) =>
+      capabilitySchema.options.filter((known) => known === name),
+    ),
+  )
+  .pipe(z.array(capabilitySchema));
+
 export const telemetrySchema = sampleSchema.omit({ at: true }).extend({
   deviceId: z.string(),
+  values: knownValuesSchema,
   /** When it was measured. */
   ts: z.iso.datetime(),
   /** Its age by the server's clock, since a phone's clock can be wrong. */
@@ -26,7 +41,7 @@ export const boundDeviceSchema = z.object({
   type: deviceTypeSchema,
   nickname: z.string(),
   firmwareVersion: z.string().nullable(),
-  capabilities: z.array(capabilitySchema),
+  capabilities: knownCapabilitiesSchema,
   channelNames: z.array(z.string()),
   boundAt: z.iso.datetime(),
   lastSeenAt: z.iso.datetime().nullable(),
