@@ -55,6 +55,27 @@ test('acceptance 12: deleting the account leaves no devices, and the cloud has t
   expect(await buyer.call(listDevices, {})).toHaveLength(2);
 });
 
+test('a deletion whose reply is lost still clears the phone', async ({
+  app,
+  page,
+  world,
+  submit,
+  openAccount,
+}) => {
+  await openAccount();
+  await page.route('**/account', async (route) => {
+    if (route.request().method() !== 'DELETE') return route.fallback();
+    await route.fetch();
+    await route.fulfill({ contentType: 'text/html', body: '<h1>Welcome to the campsite</h1>' });
+  });
+  await app.button('Delete account').click();
+  await submit('Delete for good', { Password: world.owner.password });
+
+  await expect(app.shown('Your account is deleted')).toBeVisible({ timeout: 60_000 });
+  await expect(app.button('Use without account (Bluetooth only)')).toBeVisible();
+  await expect.poll(() => stored(page)).not.toMatch(/CU4-|BMS-|INV-|example\.com/);
+});
+
 test('signing out leaves nothing of the account on the phone, and keeps Bluetooth devices', async ({
   app,
   page,

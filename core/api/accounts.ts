@@ -5,6 +5,7 @@ import { defineRoute } from './route';
 export const PASSWORD_MIN = 8;
 export const PASSWORD_MAX = 200;
 export const MAILED_CODE_DIGITS = 8;
+export const DISPLAY_NAME_MAX = 60;
 
 const emailSchema = z
   .string()
@@ -23,7 +24,7 @@ const mailedCodeSchema = z
   .overwrite((typed) => typed.replace(/[\s-]/g, ''))
   .regex(new RegExp(`^\\d{${MAILED_CODE_DIGITS}}$`), `Not a code of ${MAILED_CODE_DIGITS} digits`);
 
-const preferencesSchema = z.object({
+export const preferencesSchema = z.object({
   /** The language in use, which is also that of the account's mail. */
   locale: languageSchema,
   followsSystemLanguage: z.boolean(),
@@ -34,8 +35,10 @@ const preferencesSchema = z.object({
 export type AccountPreferences = z.infer<typeof preferencesSchema>;
 
 export const accountSchema = preferencesSchema.extend({
-  /** The subject of the account's tokens. */
   id: z.string(),
+  /** The subject of the account's tokens. */
+  authSubject: z.string(),
+  displayName: z.string().nullable(),
   email: z.string(),
   emailConfirmed: z.boolean(),
   createdAt: z.iso.datetime(),
@@ -115,11 +118,14 @@ export const getAccount = defineRoute({
 export const updateAccount = defineRoute({
   method: 'patch',
   path: '/account',
-  summary: 'Change the language, appearance or time zone',
+  summary: 'Change the language, appearance, time zone or display name. An empty name removes it.',
   access: 'user',
-  body: preferencesSchema.partial(),
+  body: preferencesSchema
+    .extend({ displayName: z.string().trim().max(DISPLAY_NAME_MAX) })
+    .partial(),
   response: accountSchema,
 });
+export type AccountChanges = z.infer<typeof updateAccount.body>;
 
 export const requestConfirmation = defineRoute({
   method: 'post',

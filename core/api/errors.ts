@@ -10,6 +10,7 @@ export const ERROR_STATUS = {
   unauthorized: 401,
   wrong_credentials: 401,
   sign_in_ended: 401,
+  account_deleted: 401,
   wrong_password: 403,
   https_required: 403,
   not_found: 404,

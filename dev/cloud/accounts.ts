@@ -36,8 +36,11 @@ export function mountAccounts({ serve, clock, accounts, sessions, devices }: Mem
 
   serve(register, ({ body: { email, password, preferences } }) => {
     if (withEmail(email)) throw new ApiError('email_taken');
+    const id = randomUUID();
     const account: Account = {
-      id: randomUUID(),
+      id,
+      authSubject: id,
+      displayName: null,
       email,
       emailConfirmed: true,
       createdAt: new Date(clock.now()).toISOString(),
@@ -59,7 +62,9 @@ export function mountAccounts({ serve, clock, accounts, sessions, devices }: Mem
 
   serve(refresh, ({ body }) => {
     const sessionId = sessionOf(body.refreshToken);
-    if (!sessions.has(sessionId)) throw new ApiError('sign_in_ended');
+    const accountId = sessions.get(sessionId);
+    if (!accountId) throw new ApiError('sign_in_ended');
+    if (!accounts.has(accountId)) throw new ApiError('account_deleted');
     return tokensOf(sessionId);
   });
 
@@ -70,7 +75,6 @@ export function mountAccounts({ serve, clock, accounts, sessions, devices }: Mem
   serve(deleteAccount, ({ user: { accountId }, body }) => {
     if (withId(accountId).password !== body.password) throw new ApiError('wrong_password');
     accounts.delete(accountId);
-    for (const [id, owner] of sessions) if (owner === accountId) sessions.delete(id);
     for (const [id, device] of devices) if (device.accountId === accountId) devices.delete(id);
   });
 }

@@ -158,7 +158,7 @@ describe.each([
     await call(deleteAccount, { body: credentials });
 
     expect(await outcome(call(listDevices, {}))).toBe('unauthorized');
-    expect(await outcome(as().call(refresh, { body: { refreshToken } }))).toBe('sign_in_ended');
+    expect(await outcome(as().call(refresh, { body: { refreshToken } }))).toBe('account_deleted');
     const body = { serial: unit.serial, nickname: 'Mine' };
     expect(await outcome(buyer.call(bindDevice, { body }))).toBe('accepted');
   });

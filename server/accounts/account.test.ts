@@ -62,6 +62,14 @@ test('changing one preference loses no other, nor does a zone that the server la
   });
 });
 
+test('a display name outlasts other changes, until it is emptied', async () => {
+  const { call } = await server.addAccount();
+  const nameAfter = async (body) => (await call(updateAccount, { body })).displayName;
+  expect(await nameAfter({ displayName: ' The Owner ' })).toBe('The Owner');
+  expect(await nameAfter({ theme: 'dark' })).toBe('The Owner');
+  expect(await nameAfter({ displayName: ' ' })).toBeNull();
+});
+
 test('a password change needs the old one, and leaves only this phone signed in', async () => {
   const account = await server.addAccount();
   const otherPhone = await server.signIn(account);
@@ -87,7 +95,7 @@ test('deleting needs the password, then leaves no access, binding or trace', asy
   expect(await remove(account.password)).toBe('accepted');
 
   expect(await outcome(account.call(getAccount, {}))).toBe('unauthorized');
-  expect(await outcome(server.call(refresh, { body: account }))).toBe('sign_in_ended');
+  expect(await outcome(server.call(refresh, { body: account }))).toBe('account_deleted');
   expect(await outcome(server.call(login, { body: account }))).toBe('wrong_credentials');
   const left = (await readEveryRow(server.db)).join('\n');
   for (const trace of [account.id, account.email, 'Old faithful'])

@@ -13,16 +13,17 @@ import { transaction, type Queryable } from '../database/pool';
 import { unbind } from '../devices/unbinding';
 import { countAttempt, limitFailures } from '../http/rateLimit';
 import {
+  changeAccount,
   findCredentials,
   lockIfUnchanged,
   readAccount,
   replacePassword,
-  savePreferences,
 } from './accounts';
 import { codeGuessLimit, codeMailLimit, mailCode, redeemCode } from './mailedCodes';
 import { hashPassword, matchesPassword } from './passwords';
+import type { Sessions } from './sessions';
 
-export function serveAccount(context: ServerContext): void {
+export function serveAccount(context: ServerContext, sessions: Sessions): void {
   const { serve, db: pool } = context;
 
   /** Runs `work` in a transaction if the password is right, since a phone can be picked up. */
@@ -40,7 +41,7 @@ export function serveAccount(context: ServerContext): void {
   }
 
   serve(getAccount, ({ user }) => readAccount(pool, user.accountId));
-  serve(updateAccount, ({ user, body }) => savePreferences(pool, user.accountId, body));
+  serve(updateAccount, ({ user, body }) => changeAccount(pool, user.accountId, body));
 
   serve(requestConfirmation, async ({ user: { accountId } }) => {
     await countAttempt(context, codeMailLimit(accountId));
@@ -70,6 +71,7 @@ export function serveAccount(context: ServerContext): void {
   serve(deleteAccount, ({ user: { accountId }, body }) =>
     withPassword(accountId, body.password, async (db) => {
       await unbind(db, 'account_id', accountId);
+      await sessions.noteDeletion(db, accountId);
       await db.query('DELETE FROM accounts WHERE id = $1', [accountId]);
     }),
   );

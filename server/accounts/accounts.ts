@@ -1,8 +1,9 @@
-import type { Account, AccountPreferences } from '@sunberth/core/api/accounts';
+import type { Account, AccountChanges, AccountPreferences } from '@sunberth/core/api/accounts';
 import { ApiError } from '@sunberth/core/api/errors';
 import type { Queryable } from '../database/pool';
 
-const ACCOUNT_COLUMNS = `id, email, email_confirmed AS "emailConfirmed", language AS locale,
+const ACCOUNT_COLUMNS = `id, id AS "authSubject", display_name AS "displayName",
+  email, email_confirmed AS "emailConfirmed", language AS locale,
   follows_system_language AS "followsSystemLanguage", theme, time_zone AS "timeZone",
   created_at AS "createdAt"`;
 
@@ -28,19 +29,20 @@ export async function readAccount(db: Queryable, id: string): Promise<Account> {
   return toAccount((await db.query<AccountRow>(sql, [id])).rows);
 }
 
-export async function savePreferences(
+export async function changeAccount(
   db: Queryable,
   id: string,
-  { locale, followsSystemLanguage, theme, timeZone }: Partial<AccountPreferences>,
+  { locale, followsSystemLanguage, theme, timeZone, displayName }: AccountChanges,
 ): Promise<Account> {
   const { rows } = await db.query<AccountRow>(
     `UPDATE accounts SET
        language = coalesce($2, language),
        follows_system_language = coalesce($3, follows_system_language),
        theme = coalesce($4, theme),
-       time_zone = coalesce($5, time_zone)
+       time_zone = coalesce($5, time_zone),
+       display_name = nullif(coalesce($6, display_name), '')
      WHERE id = $1 RETURNING ${ACCOUNT_COLUMNS}`,
-    [id, locale, followsSystemLanguage, theme, ifKnown(timeZone)],
+    [id, locale, followsSystemLanguage, theme, ifKnown(timeZone), displayName],
   );
   return toAccount(rows);
 }
@@ -62,7 +64,7 @@ export async function insertAccount(
     [email, passwordHash, createdAt],
   );
   if (!rows[0]) throw new ApiError('email_taken');
-  return savePreferences(db, rows[0].id, preferences);
+  return changeAccount(db, rows[0].id, preferences);
 }
 
 export interface Credentials {

@@ -7,11 +7,11 @@ import { serveSignIn } from './signInRoutes';
 export function mountAccounts(context: ServerContext, sessions: Sessions): void {
   const { db, clock, every } = context;
   serveSignIn(context, sessions);
-  serveAccount(context);
+  serveAccount(context, sessions);
 
   every(HOUR, 'removing what has expired', async () => {
     await sessions.removeExpired();
-    for (const table of ['mailed_codes', 'installer_codes', 'rate_limits']) {
+    for (const table of ['deleted_sessions', 'mailed_codes', 'installer_codes', 'rate_limits']) {
       await db.query(`DELETE FROM ${table} WHERE expires_at < $1`, [new Date(clock.now())]);
     }
   });

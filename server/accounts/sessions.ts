@@ -85,8 +85,16 @@ export function createSessions({ db, clock, tokenSecret }: Dependencies) {
       );
       if (rowCount) return issue({ sub, sid, jti: randomUUID(), parent: jti });
       await remove(sid);
-      throw new ApiError('sign_in_ended');
+      const deleted = await db.query('SELECT FROM deleted_sessions WHERE id = $1', [sid]);
+      throw new ApiError(deleted.rowCount ? 'account_deleted' : 'sign_in_ended');
     },
+
+    /** Call it in the transaction that deletes the account. */
+    noteDeletion: (db: Queryable, accountId: string) =>
+      db.query('INSERT INTO deleted_sessions SELECT id, $2 FROM sessions WHERE account_id = $1', [
+        accountId,
+        new Date(clock.now() + LIFETIME_MS.refresh),
+      ]),
 
     end: async (refreshToken: string) => {
       const claims = await verify('refresh', refreshToken);

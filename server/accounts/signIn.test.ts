@@ -32,7 +32,7 @@ describe('signing in', () => {
     const again = await signIn({ email: 'van@example.com\n', password });
 
     expect(again.account).toEqual(made.account);
-    expect(decodeJwt(again.accessToken).sub).toBe(made.account.id);
+    expect(decodeJwt(again.accessToken).sub).toBe(made.account.authSubject);
     const twin = server.call(register, { body: { email: 'VAN@example.com', password } });
     expect(await outcome(twin)).toBe('email_taken');
   });

@@ -6,6 +6,7 @@ CREATE TABLE accounts (
   email text NOT NULL UNIQUE,
   email_confirmed boolean NOT NULL DEFAULT false,
   password_hash text NOT NULL,
+  display_name text,
   -- The language of the account's mail: the chosen one, or the phone's while the app follows it.
   language text NOT NULL DEFAULT 'en',
   follows_system_language boolean NOT NULL DEFAULT true,
@@ -23,6 +24,13 @@ CREATE TABLE sessions (
   refreshed_at timestamptz NOT NULL
 );
 CREATE INDEX ON sessions (account_id);
+
+-- The ids alone of a deleted account's sessions, so that its phones can be told to erase its data.
+-- A missing account would be no proof, since a server can be started on the wrong database.
+CREATE TABLE deleted_sessions (
+  id uuid PRIMARY KEY,
+  expires_at timestamptz NOT NULL
+);
 
 CREATE TABLE mailed_codes (
   account_id uuid NOT NULL REFERENCES accounts ON DELETE CASCADE,

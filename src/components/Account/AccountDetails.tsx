@@ -11,6 +11,7 @@ import { ChangePasswordDialog } from './ChangePasswordDialog';
 import { ConfirmEmail } from './ConfirmEmail';
 import { DeleteAccountDialog } from './DeleteAccountDialog';
 import { DialogRow } from './DialogRow';
+import { DisplayNameDialog } from './DisplayNameDialog';
 import { InstallerCode } from './InstallerCode';
 import { SignOutRow } from './SignOutRow';
 
@@ -32,6 +33,11 @@ export function AccountDetails() {
         {account && (
           <Row leading={<IconDisc name="account" />} label={account.email} caption={state} />
         )}
+        <DialogRow
+          label={t('details.name')}
+          caption={account?.displayName}
+          dialog={DisplayNameDialog}
+        />
         <DialogRow label={t('changePassword.action')} dialog={ChangePasswordDialog} />
       </RowGroup>
       {account?.emailConfirmed === false && <ConfirmEmail />}

@@ -1,8 +1,6 @@
 import { deleteAccount } from '@sunberth/core/api/accounts';
 import { useTranslation } from 'react-i18next';
-import { useNotice } from '../../context/NoticeContext';
 import { useServices } from '../../context/ServicesContext';
-import { useAppNavigation } from '../../navigation/routes';
 import { PasswordField } from '../Form/Fields';
 import { FormError } from '../Form/FormError';
 import { useServerForm } from '../Form/useServerForm';
@@ -12,17 +10,11 @@ import type { DialogProps } from './DialogRow';
 export function DeleteAccountDialog({ onClose }: DialogProps) {
   const { t } = useTranslation('account');
   const { account } = useServices();
-  const navigation = useAppNavigation();
-  const notice = useNotice();
   const { control, submit, busy, error } = useServerForm({
     schema: deleteAccount.body,
     defaultValues: { password: '' },
     refusals: { wrong_password: 'password' },
-    async send(body) {
-      await account.delete(body);
-      navigation.reset({ routes: [{ name: 'Welcome' }] });
-      notice(t('delete.done'));
-    },
+    send: account.delete,
   });
 
   return (

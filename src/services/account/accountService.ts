@@ -4,6 +4,7 @@ import {
   deleteAccount,
   getAccount,
   login,
+  preferencesSchema,
   register,
   resetPassword,
   updateAccount,
@@ -11,6 +12,8 @@ import {
   type AccountPreferences,
   type SignedIn,
 } from '@sunberth/core/api/accounts';
+import { isApiError } from '@sunberth/core/api/errors';
+import { createNanoEvents } from 'nanoevents';
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
@@ -20,9 +23,11 @@ const stateSchema = z.object({
   /** Outlasts a sign-in that expires, to tell whose data the phone holds. */
   account: accountSchema.optional(),
   /** What this phone last told the account, so that two phones do not keep overruling each other. */
-  sent: updateAccount.body.optional(),
+  sent: preferencesSchema.optional(),
   /** The owner believes they are signed in. It is stored, since a background task can meet the end. */
   expectsSignIn: z.boolean().optional(),
+  /** This phone has asked for the account's deletion, and has not heard the outcome. */
+  deleting: z.boolean().optional(),
 });
 type AccountState = z.infer<typeof stateSchema>;
 
@@ -34,6 +39,7 @@ export async function createAccountService(services: BaseServices) {
   const record = storage.durable('account', { version: 1, schema: stateSchema });
   const stored = await record.load();
   const store = createStore<AccountState>(() => stored ?? {});
+  const events = createNanoEvents<{ deleted: () => void }>();
 
   function keep(change: AccountState) {
     store.setState(change);
@@ -86,6 +92,29 @@ export async function createAccountService(services: BaseServices) {
     await Promise.all([signedOut, record.remove()]);
   }
 
+  /** The phone that asked erases all its data, and any other what came from the account. */
+  async function finishDeletion() {
+    const askedHere = store.getState().deleting;
+    const signedOut = signOut();
+    if (askedHere) {
+      for (const { id } of devices.list()) devices.forget(id);
+      preferences.reset();
+    }
+    events.emit('deleted');
+    await signedOut;
+  }
+
+  async function askForDeletion(body: z.input<typeof deleteAccount.body>) {
+    await keep({ deleting: true });
+    await cloud.call(deleteAccount, { body }).then(finishDeletion, async (error: unknown) => {
+      const finishedMeanwhile = !store.getState().deleting;
+      if (finishedMeanwhile) return;
+      if (isApiError(error, 'wrong_password', 'rate_limited')) await keep({ deleting: false });
+      throw error;
+    });
+  }
+
+  cloud.onAccountDeleted(() => void finishDeletion());
   preferences.store.subscribe(syncPreferences);
   cloud.store.subscribe(({ reachable }) => reachable && syncPreferences());
   platform.lifecycle.onForeground(syncPreferences);
@@ -93,6 +122,7 @@ export async function createAccountService(services: BaseServices) {
 
   return {
     store,
+    events,
     signOut,
     markExpiryShown: () => keep({ expectsSignIn: false }),
     signIn: (body: Credentials) => cloud.call(login, { body }).then(enter),
@@ -106,11 +136,8 @@ export async function createAccountService(services: BaseServices) {
       keep({ account: await cloud.call(confirmEmail, { body }) }),
     /** The address can have been confirmed on another phone. */
     reload: async () => keep({ account: await cloud.call(getAccount, {}) }),
-    delete: async (body: z.input<typeof deleteAccount.body>) => {
-      await cloud.call(deleteAccount, { body });
-      await signOut();
-      for (const { id } of devices.list()) devices.forget(id);
-      preferences.reset();
-    },
+    rename: async (displayName: string) =>
+      keep({ account: await cloud.call(updateAccount, { body: { displayName } }) }),
+    delete: askForDeletion,
   };
 }

@@ -1,6 +1,8 @@
 import { logout, refresh, type Tokens } from '@sunberth/core/api/accounts';
 import { ApiError, isApiError } from '@sunberth/core/api/errors';
 import type { Route, RouteRequest, RouteResponse } from '@sunberth/core/api/route';
+import type { Cancel } from '@sunberth/core/clock';
+import { createNanoEvents } from 'nanoevents';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Platform } from '../platform';
 import { createTokenVault, type SignIn } from './tokenVault';
@@ -25,6 +27,8 @@ export interface CloudClient {
   signIn(tokens: Tokens): Promise<void>;
   /** Works offline: the server is told as soon as it can be reached. */
   signOut(): Promise<void>;
+  /** Comes just before the end of the sign-in, if that is its cause. */
+  onAccountDeleted(listener: () => void): Cancel;
 }
 
 type CloudPlatform = Pick<
@@ -37,6 +41,7 @@ export async function createCloudClient(platform: CloudPlatform): Promise<CloudC
   const { clock, build, network, lifecycle, crypto } = platform;
   const vault = createTokenVault(platform.vault);
   const store = createStore<CloudState>(() => ({ signedIn: false, reachable: true }));
+  const events = createNanoEvents<{ accountDeleted: () => void }>();
   const set = (key: keyof CloudState, value: boolean) => {
     if (store.getState()[key] !== value) store.setState({ [key]: value });
   };
@@ -63,7 +68,8 @@ export async function createCloudClient(platform: CloudPlatform): Promise<CloudC
     const next = await send(refresh, { body: { refreshToken } }).then(
       (tokens) => ({ id, ...tokens }),
       (error: unknown) => {
-        if (!isApiError(error, 'sign_in_ended')) throw error;
+        if (!isApiError(error, 'sign_in_ended', 'account_deleted')) throw error;
+        if (error.code === 'account_deleted' && current?.id === id) events.emit('accountDeleted');
         return undefined;
       },
     );
@@ -123,6 +129,7 @@ export async function createCloudClient(platform: CloudPlatform): Promise<CloudC
   return {
     store,
     serverNow,
+    onAccountDeleted: (listener) => events.on('accountDeleted', listener),
     call: (route, request) =>
       route.access === 'user' ? callSignedIn(route, request) : send(route, request),
     async signIn({ accessToken, refreshToken }) {
