@@ -4,7 +4,7 @@ import { withEntitlementsPlist } from 'expo/config-plugins';
 const LOOPBACK = ['localhost', '127.0.0.1'];
 
 function readServerUrl(): string {
-  const given = process.env.SERVER_URL?.trim() ?? '';
+  const given = String(process.env.SERVER_URL ?? '').trim();
   const url = URL.canParse(given) ? new URL(given) : undefined;
   if (
     url?.protocol === 'https:' ||
