@@ -23,7 +23,7 @@ export interface EnergySample {
 /** No day is longer, so samples further apart than this have no bearing on each other's energy. */
 export const LONGEST_GAP_MS = 26 * HOUR;
 
-const READ: Record<Metric, (values: Values) => number | undefined> = {
+export const READ_METRIC: Record<Metric, (values: Values) => number | undefined> = {
   solarW: (values) => values.solarW,
   loadW: (values) => values.loadW ?? values.acOutW,
   alternatorW: (values) => values.alternatorW,
@@ -49,7 +49,7 @@ export interface Recorder {
 export function createRecorder(): Recorder {
   const tallies = METRICS.map((metric) => ({
     metric,
-    read: READ[metric],
+    read: READ_METRIC[metric],
     ms: 0,
     sum: 0,
     min: Infinity,
@@ -151,7 +151,7 @@ export function createRecorder(): Recorder {
         counterRise(counters, before.values, after.values, ms) ??
         riseSinceRestart(counters, before.values, after.values, ms);
       if (rise === undefined) continue;
-      const heldW = READ[FLOW_METRIC[flow]](before.values) ?? 0;
+      const heldW = READ_METRIC[FLOW_METRIC[flow]](before.values) ?? 0;
       const rest = rise - (heldW * longestHold(before)) / HOUR;
       if (before.at >= start) {
         meter.wh += rest;

@@ -1,8 +1,24 @@
 import { bisectLeft } from 'd3-array';
-import { SECOND } from '../clock';
+import { HOUR, SECOND } from '../clock';
 import { BUCKET_MS, type Bucket, type Metric } from '../energy/bucket';
 
 const WELL_RECORDED = 0.9;
+
+type Amount = (bucket: Bucket) => number | undefined;
+type Total = (from: number, to: number) => number;
+
+/** From shore power and the engine. */
+const outsideWh = ({ wh }: Bucket) => (wh.shore ?? 0) + (wh.alternator ?? 0);
+
+/** What left the battery, or would have with no shore power or engine. */
+function neededWh(bucket: Bucket) {
+  const { batteryOut = 0, load = 0, solar = 0 } = bucket.wh;
+  return outsideWh(bucket) > 0 ? Math.max(batteryOut, load - solar) : batteryOut;
+}
+
+/** What left the battery, less what entered it. */
+const drainedWh: Amount = ({ metrics: { batteryW } }) =>
+  batteryW && (-batteryW.mean * batteryW.seconds * SECOND) / HOUR;
 
 export type Meter = ReturnType<typeof toMeter>;
 
@@ -15,7 +31,7 @@ export function toMeter(buckets: readonly Bucket[], capacityAh?: number) {
   const first = starts[0] ?? 0;
   const quartersBefore = (at: number) => Math.max(0, Math.ceil((at - first) / BUCKET_MS));
 
-  function totalOf(amount: (bucket: Bucket) => number | undefined) {
+  function totalOf(amount: Amount): Total {
     const running: number[] = [];
     let total = 0;
     for (const bucket of buckets) {
@@ -27,19 +43,19 @@ export function toMeter(buckets: readonly Bucket[], capacityAh?: number) {
   }
 
   const secondsOf = (metric: Metric) => totalOf(({ metrics }) => metrics[metric]?.seconds);
+  const batterySeconds = secondsOf('batteryW');
 
   /** Known only for a well-recorded stretch, whose small gaps are filled at its mean rate. */
-  function energyOf(flow: 'load' | 'batteryOut', metric: Metric) {
-    const [energy, seconds] = [totalOf(({ wh }) => wh[flow]), secondsOf(metric)];
+  function energyOf(amount: Amount, seconds: Total) {
+    const energy = totalOf(amount);
     return (from: number, to: number) => {
       const share = (seconds(from, to) * SECOND) / (to - from);
       return share >= WELL_RECORDED ? energy(from, to) / share : undefined;
     };
   }
 
-  function meanOf(metric: Metric) {
+  function meanOf(metric: Metric, seconds = secondsOf(metric)) {
     const weighted = totalOf(({ metrics: { [metric]: stat } }) => stat && stat.mean * stat.seconds);
-    const seconds = secondsOf(metric);
     return (from: number, to: number) => {
       const recorded = seconds(from, to);
       return recorded > 0 ? weighted(from, to) / recorded : undefined;
@@ -49,13 +65,20 @@ export function toMeter(buckets: readonly Bucket[], capacityAh?: number) {
   return {
     /** Of the battery whose charge it records. */
     capacityAh,
-    loadWh: energyOf('load', 'loadW'),
-    batteryOutWh: energyOf('batteryOut', 'batteryW'),
-    /** From shore power and the engine. */
-    outsideWh: totalOf(({ wh }) => (wh.shore ?? 0) + (wh.alternator ?? 0)),
-    batteryW: meanOf('batteryW'),
+    loadWh: energyOf(({ wh }) => wh.load, secondsOf('loadW')),
+    neededWh: energyOf(neededWh, batterySeconds),
+    drainedWh: energyOf(drainedWh, batterySeconds),
+    outsideWh: totalOf(outsideWh),
+    batteryW: meanOf('batteryW', batterySeconds),
     batteryV: meanOf('batteryV'),
-    buckets: (from: number, to: number) =>
-      buckets.slice(bisectLeft(starts, from), bisectLeft(starts, to)),
+    /** The battery's state in each quarter hour that has one. */
+    readings: (from: number, to: number) =>
+      buckets
+        .slice(bisectLeft(starts, from), bisectLeft(starts, to))
+        .flatMap(({ start: at, metrics: { socPct, batteryV, batteryW } }) =>
+          socPct && batteryV
+            ? { at, pct: socPct.mean, volts: batteryV.mean, watts: batteryW?.mean ?? 0 }
+            : [],
+        ),
   };
 }

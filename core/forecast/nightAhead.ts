@@ -45,6 +45,7 @@ export function studyNightAhead(history: RigHistory, now: Date) {
       share: (usedBy[step] ?? 0) / (usedBy[steps.length - 1] || 1),
     })),
     volts: mean(nightVolts),
+    meteredAh: sumOfAll(meters, ({ capacityAh }) => capacityAh),
     dayWh: median(recent, wholeDay),
     // Always for a whole night, or the record would flatter itself as dawn comes closer.
     record: scoreForecasts(pastNights(history, until - 10 * HOUR, until)),

@@ -1,10 +1,13 @@
-import { ascending, mean, median, quantileSorted, sum } from 'd3-array';
+import { max, mean, median, sum } from 'd3-array';
+import { quantile } from './quantile';
 
 /** What was known of one evening when its forecast was due. */
 export interface Evening {
   /** The load since the morning. */
   dayWh?: number;
   lastHourWh?: number;
+  /** What the night would take if the steady part of the last two hours' load went on. */
+  steadyWh?: number;
 }
 
 export interface Night extends Evening {
@@ -20,6 +23,15 @@ export interface UseForecast {
   highWh: number;
 }
 
+/** How a night turned out against its usual use, as a logarithm, and its forecast, as a factor. */
+interface Lesson {
+  surprise: number;
+  excess: number;
+  miss: number;
+}
+
+type Replayed = Night & { use: UseForecast; lesson?: Lesson };
+
 export const NIGHTS_NEEDED = 5;
 export const RECENT_NIGHTS = 14;
 /** How much of an unusual day is assumed to carry into its night, and how sure that is. */
@@ -27,9 +39,8 @@ const CARRY_OVER = { assumed: 1 / 4, spread: 1 / 4 };
 /** Fewer misses than this cannot mark off a tenth on either side. */
 const MISSES_NEEDED = 9;
 const EARLY_SPREAD = 1.3;
-
-/** For a few numbers, sorting is several times quicker than d3's `quantile`. */
-const quantile = (few: number[], share: number) => quantileSorted([...few].sort(ascending), share);
+/** This many times the use is another way of life, and no mere change of weather or habit. */
+const FAR_BUSIER = 3;
 
 /** Follows a change of habit within days, yet is not thrown by one odd night. */
 function usual(nights: Night[], key: keyof Night) {
@@ -47,7 +58,7 @@ function surprise(nights: Night[], evening: Evening) {
 }
 
 /** The slope of past nights' excess over their days' surprise, held near the assumed one until they show otherwise. */
-function carryOver(past: { surprise: number; excess: number }[]) {
+function carryOver(past: Lesson[]) {
   const doubt = (mean(past, ({ excess }) => excess ** 2) || 1) / CARRY_OVER.spread ** 2;
   const slope =
     (sum(past, (night) => night.surprise * night.excess) + doubt * CARRY_OVER.assumed) /
@@ -55,7 +66,7 @@ function carryOver(past: { surprise: number; excess: number }[]) {
   return Math.min(1, Math.max(0, slope));
 }
 
-function withRange(wh: number, misses: number[]): UseForecast {
+function withRange(wh: number, misses: number[], mostWh: number): UseForecast {
   const known =
     misses.length < MISSES_NEEDED ? [...misses, 1 / EARLY_SPREAD, EARLY_SPREAD] : misses;
   // The next miss falls below the k-th of n with a chance of k / (n + 1), not (k - 1) / (n - 1).
@@ -63,47 +74,60 @@ function withRange(wh: number, misses: number[]): UseForecast {
   return {
     wh,
     lowWh: wh * Math.min(1, quantile(known, tail) ?? 1),
-    highWh: wh * Math.max(1, quantile(known, 1 - tail) ?? 1),
+    // The miss of a trip's first night, as a factor, would put its later nights out of all reach.
+    highWh: Math.min(
+      wh * Math.max(1, quantile(known, 1 - tail) ?? 1),
+      EARLY_SPREAD * Math.max(wh, mostWh),
+    ),
   };
+}
+
+/** Nights in storage say nothing of one on a trip. With no load meter, last night is a sign too. */
+function isFarQuieter(night: Night, { steadyWh = 0, dayWh }: Evening, lastNightWh = 0) {
+  return (
+    steadyWh > FAR_BUSIER * Math.max(night.steadyWh ?? 0, night.usedWh) ||
+    (dayWh === undefined && lastNightWh > FAR_BUSIER * night.usedWh)
+  );
+}
+
+function foreseeFrom(nights: Replayed[], evening: Evening) {
+  const lessons = nights.map(({ lesson }) => lesson).filter((lesson) => lesson !== undefined);
+  const signs = { usualWh: usual(nights, 'usedWh'), surprise: surprise(nights, evening) };
+  const wh = signs.usualWh * Math.exp(carryOver(lessons) * signs.surprise);
+  const misses = lessons.map(({ miss }) => miss);
+  return { use: withRange(wh, misses, max(nights, ({ usedWh }) => usedWh) ?? 0), signs };
+}
+
+function foresee(nights: Replayed[], evening: Evening) {
+  const alike = nights.filter((night) => !isFarQuieter(night, evening, nights.at(-1)?.usedWh));
+  if (alike.length > 0) return foreseeFrom(alike, evening);
+  // Nothing like this evening is on record, so its load may well last all night.
+  const { use } = foreseeFrom(nights, evening);
+  return { use: { ...use, highWh: (evening.steadyWh ?? 0) * EARLY_SPREAD }, signs: undefined };
 }
 
 /** Goes through the nights in order, forecasting each from those before it alone. */
 function replay(nights: Night[]) {
-  const past: { surprise: number; excess: number; usedWh: number; use: UseForecast }[] = [];
-
-  function foresee(before: Night[], evening: Evening) {
-    const signs = { usualWh: usual(before, 'usedWh'), surprise: surprise(before, evening) };
-    const wh = signs.usualWh * Math.exp(carryOver(past) * signs.surprise);
-    return {
-      ...signs,
-      use: withRange(
-        wh,
-        past.map(({ usedWh, use }) => usedWh / use.wh),
-      ),
+  const past: Replayed[] = [];
+  for (const night of nights) {
+    const { use, signs } = foresee(past, night);
+    const lesson = signs && {
+      surprise: signs.surprise,
+      excess: Math.log(night.usedWh / signs.usualWh),
+      miss: night.usedWh / use.wh,
     };
+    past.push({ use, lesson, ...night });
   }
-
-  for (const [index, night] of nights.entries()) {
-    if (index === 0) continue;
-    const foreseen = foresee(nights.slice(0, index), night);
-    past.push({
-      ...foreseen,
-      usedWh: night.usedWh,
-      excess: Math.log(night.usedWh / foreseen.usualWh),
-    });
-  }
-  return { past, foresee };
+  return past;
 }
 
 /** Tonight's use from the nights before it, oldest first. */
 export function forecastUse(nights: Night[], evening: Evening): UseForecast | undefined {
-  return nights.length < NIGHTS_NEEDED ? undefined : replay(nights).foresee(nights, evening).use;
+  return nights.length < NIGHTS_NEEDED ? undefined : foresee(replay(nights), evening).use;
 }
 
 export function scoreForecasts(nights: Night[]) {
-  const scored = replay(nights)
-    .past.slice(NIGHTS_NEEDED - 1)
-    .slice(-RECENT_NIGHTS);
+  const scored = replay(nights).slice(NIGHTS_NEEDED).slice(-RECENT_NIGHTS);
   return {
     mornings: scored.length,
     held: scored.filter(({ usedWh, use }) => usedWh >= use.lowWh && usedWh <= use.highWh).length,

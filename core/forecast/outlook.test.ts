@@ -2,6 +2,7 @@ import { TZDate } from '@date-fns/tz';
 import { range } from 'd3-array';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { asPackLog, glance } from '../../dev/forecast/packs';
 import { BANK_VOLTS, steadyBucket } from '../../dev/forecast/seasons';
 import { DAY, HOUR } from '../clock';
 import { BUCKET_MS } from '../energy/bucket';
@@ -73,23 +74,82 @@ test('a night with a long gap is left out, and a short gap does not make a night
   expect(study(without(HOUR / 2)).recentWh.at(-1)).toBeCloseTo(500);
 });
 
+/** Five nights of looks, each given as the hour from midnight, the charge and the net power. */
+const glances = (...looks) =>
+  range(-5, 0).flatMap((day) =>
+    looks.map(([hour, pct, watts]) => glance(MIDNIGHT + day * DAY + hour * HOUR, pct, watts)),
+  );
+const studyGlances = (...looks) => studyOf([toMeter(glances(...looks), bank.capacityAh)]);
+
 test('an evening and a morning reading of each pack make a night', () => {
-  const reading = (start, pct) => {
-    const stat = (mean) => ({ mean, min: mean, max: mean, seconds: 20 });
-    return {
-      start,
-      seconds: 20,
-      wh: {},
-      metrics: { socPct: stat(pct), batteryV: stat(BANK_VOLTS) },
-    };
-  };
-  const glances = range(-5, 0).flatMap((day) => [
-    reading(NOW + day * DAY, 90),
-    reading(NOW + day * DAY + 11.5 * HOUR, 70),
-  ]);
-  const night = studyOf([toMeter(glances, 100), toMeter(glances, 200)]);
+  const looks = glances([20, 90, -20], [31.5, 70, -20]);
+  const night = studyOf([toMeter(looks, 100), toMeter(looks, 200)]);
   expect(night.until).toBe(MIDNIGHT + 31 * HOUR);
   expect(night.use.wh).toBeCloseTo(0.2 * 300 * BANK_VOLTS);
+});
+
+test('sun that came before the morning reading does not make the night look thrifty', () => {
+  // 500 Wh went by 06:30, and 375 Wh came back as the sun rose to 300 W.
+  expect(studyGlances([20, 90, -50], [32.75, 85, 300]).use.wh).toBeGreaterThanOrEqual(500);
+});
+
+test('a reading from before the day’s charging had ended is not taken for the evening', () => {
+  const night = [
+    [23, 84, -50],
+    [31, 68, -50],
+  ];
+  expect(studyGlances([19, 80, 400], ...night).use).toEqual(studyGlances(...night).use);
+});
+
+test('nights on a float charger that only a battery saw are left out', () => {
+  expect(studyGlances([20, 100, 0], [31, 99.8, 0]).recentWh).toEqual([]);
+  expect(study(asPackLog(record(8, () => ({ shoreW: 49.5 })))).recentWh).toEqual([]);
+});
+
+test('a generator on a winter evening does not make the night look thrifty', () => {
+  const winter = record(8, (_, hour) => ({
+    solarW: hour >= 11 && hour < 15 ? 200 : 0,
+    shoreW: hour >= 20 && hour < 22 ? 900 : 0,
+  }));
+  expect(study(winter)).toMatchObject({ until: MIDNIGHT + 35 * HOUR, use: { wh: 15 * 50 } });
+});
+
+test('one pack of a larger bank is not credited with the charge of the others', () => {
+  const night = studyOf([toMeter(asPackLog(record(14, () => ({ loadW: 25 }))), 100)]);
+  expect(judgeNight(night, { ...bank, socPct: 35 }, NOW)).toMatchObject({
+    verdict: 'unlikely',
+    dawn: { pct: 15 },
+  });
+});
+
+test.each([0, 1, 2, 4])('weeks in storage make no night of a trip likely, %i nights in', (done) => {
+  const trip = record(30, (ago, hour) =>
+    ago > done + Number(hour >= 17 && hour < 20) ? { loadW: 5 } : {},
+  );
+  for (const buckets of [trip, asPackLog(trip)]) {
+    const verdictAt = (socPct) => judgeNight(study(buckets), { ...bank, socPct }, NOW).verdict;
+    expect(verdictAt(39)).not.toBe('likely');
+    expect(verdictAt(50)).toBe('likely');
+  }
+});
+
+test('half an hour of cooking is not taken to go on all night', () => {
+  const cooked = record(14, (ago, hour) =>
+    ago === 1 && hour >= 19.25 && hour < 19.75 ? { loadW: 1500 } : {},
+  );
+  expect(study(cooked).use.highWh).toBeLessThan(650);
+});
+
+test('nights with everything switched off are nights too', () => {
+  const night = study(record(8, () => ({ loadW: 0 })));
+  expect(judgeNight(night, { ...bank, socPct: 25 }, NOW).verdict).toBe('likely');
+});
+
+test('a study from hours ago, or from before the clock was set back, gives no verdict', () => {
+  const night = study(record(14));
+  for (const now of [NOW + 2 * HOUR, NOW - 2 * HOUR]) {
+    expect(judgeNight(night, { ...bank, socPct: 60 }, now)).toBeUndefined();
+  }
 });
 
 test('after midnight the night ends on the same day, when the sun usually takes over', () => {

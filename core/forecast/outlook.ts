@@ -1,7 +1,10 @@
 import { DAY, HOUR } from '../clock';
+import { BUCKET_MS } from '../energy/bucket';
 import type { NightAhead } from './nightAhead';
 
 export const DEFAULT_RESERVE_PCT = 20;
+/** A study is made each quarter hour, and stands until the next is ready. */
+const STUDY_STANDS_MS = 2 * BUCKET_MS;
 
 /** The bank as it is now. */
 export interface Bank {
@@ -15,17 +18,22 @@ export interface Bank {
 }
 
 export type Verdict = 'likely' | 'tight' | 'unlikely';
-export type Outlook = ReturnType<typeof judgeNight>;
+export type Outlook = NonNullable<ReturnType<typeof judgeNight>>;
 export type Forecast = Extract<Outlook, { kind: 'forecast' }>;
 
-/** Whether the bank's charge will see it to dawn without touching the reserve. */
+/**
+ * Whether the bank's charge will see it to dawn without touching the reserve. Undefined when the
+ * study is of another time.
+ */
 export function judgeNight(night: NightAhead, bank: Bank, now: number) {
+  if (now >= night.until || Math.abs(now - night.from) >= STUDY_STANDS_MS) return undefined;
   const { socPct, capacityAh, reservePct, batteryW = 0 } = bank;
   const volts = night.volts ?? bank.batteryV;
   if (bank.stale || socPct === undefined || !volts) return { kind: 'stale' } as const;
   if (!capacityAh) return { kind: 'needsCapacity' } as const;
 
-  const whPerPct = (capacityAh * volts) / 100;
+  // Packs meter only their own share of a larger bank's load.
+  const whPerPct = (Math.min(capacityAh, night.meteredAh || Infinity) * volts) / 100;
   const spareWh = Math.max(0, socPct - reservePct) * whPerPct;
   const { use, until, record } = night;
   if (!use) {

@@ -47,9 +47,12 @@ test('a missing unit is named, and what needs it is unknown and not smaller', ()
   expect(rig.capacityAh).toBeUndefined();
 });
 
-test('a charger that was never heard from is not taken for one with no sun', () => {
+test('a charger that was never heard from, or left its power out, is not taken for one with no sun', () => {
   const silent = { id: 'silent', type: 'charge_controller', stale: true };
-  expect(valuesOf(roof(), silent).solarW).toBeUndefined();
+  const garbled = unit('garbled', 'charge_controller', { batteryV: 13 });
+  for (const charger of [silent, garbled]) {
+    expect(valuesOf(roof(), big, charger)).toMatchObject({ solarW: undefined, loadW: undefined });
+  }
 });
 
 test('the units under a control unit stand in when it drops out', () => {

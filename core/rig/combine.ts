@@ -1,6 +1,7 @@
 import { extent, max, mean } from 'd3-array';
 import { MINUTE, SECOND } from '../clock';
 import { isControlUnit, type DeviceType, type Sample } from '../device';
+import { READ_METRIC } from '../energy/recorder';
 import { sumOfAll } from '../sumOfAll';
 import { INPUT_SOURCES, type ValueKey, type Values } from '../values';
 
@@ -34,8 +35,6 @@ const readKey =
   (key: ValueKey): Read =>
   (values) =>
     values[key];
-const readBatteryW: Read = ({ batteryW, batteryV, batteryA }) =>
-  batteryW ?? (batteryV === undefined || batteryA === undefined ? undefined : batteryV * batteryA);
 
 /** The first that is known, or else the first that would be if its units were there. */
 function best(...candidates: RigFigure[]) {
@@ -67,7 +66,11 @@ export function combineRig(members: readonly RigMember[]) {
   const packs = members.filter(({ type }) => type === 'bms');
   const inverters = members.filter(({ type }) => type === 'inverter');
   const chargers = [...inverters, ...members.filter(({ type }) => type === 'charge_controller')];
-  const neverHeard = chargers.filter(({ sample }) => !sample);
+  /** Those that may be giving power without saying so. An inverter need have no source at all. */
+  const untold = chargers.filter(
+    ({ type, sample }) =>
+      !sample || (type !== 'inverter' && SOURCES.every((key) => sample.values[key] === undefined)),
+  );
 
   function ofBank(read: Read) {
     return best(figure(packs, read), ...eachAlone(controlUnits, read));
@@ -92,10 +95,10 @@ export function combineRig(members: readonly RigMember[]) {
   // A control unit's total already includes the chargers under it.
   const [solarW, alternatorW, shoreW] = SOURCES.map((key) => {
     const read = readKey(key);
-    const feeding = [...reporting(chargers, read), ...(key === 'solarW' ? neverHeard : [])];
+    const feeding = [...reporting(chargers, read), ...(key === 'solarW' ? untold : [])];
     return best(...eachAlone(controlUnits, read), figure(feeding, read));
   });
-  const batteryW = ofBank(readBatteryW);
+  const batteryW = ofBank(READ_METRIC.batteryW);
 
   function derivedLoad(): RigFigure[] {
     const sources = [solarW, alternatorW, shoreW].flatMap((source) => source ?? []);

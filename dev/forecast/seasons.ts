@@ -4,6 +4,7 @@ import { range } from 'd3-array';
 import { randomLcg, randomNormal } from 'd3-random';
 
 export const BANK_VOLTS = 12.5;
+const STANDBY_W = 5;
 
 /** A quarter hour as a control unit records it, at steady powers. */
 export function steadyBucket(
@@ -24,6 +25,7 @@ export function steadyBucket(
       batteryV: stat(BANK_VOLTS),
     },
     wh: {
+      solar: wh(solarW),
       load: wh(loadW),
       shore: wh(shoreW),
       alternator: wh(alternatorW),
@@ -34,9 +36,15 @@ export function steadyBucket(
 
 /**
  * A camper's quarter hours from the midnight `start`. Cold snaps of about four days add a heater,
- * the evening habit changes about monthly, and one day in ten is spent on shore power.
+ * the evening habit changes about monthly, and one day in ten is spent on shore power. On a day
+ * that `isParked`, nobody lives in it.
  */
-export function simulateSeason(seed: number, start: number, days: number) {
+export function simulateSeason(
+  seed: number,
+  start: number,
+  days: number,
+  isParked: (day: number) => boolean = () => false,
+) {
   const random = randomLcg(seed);
   const normal = randomNormal.source(random)();
   const around = (spread: number) => Math.exp(spread * normal());
@@ -54,9 +62,9 @@ export function simulateSeason(seed: number, start: number, days: number) {
     const buckets = range(noon, noon + DAY, BUCKET_MS).map((at) => {
       const hour = ((at - start) % DAY) / HOUR;
       const heaterW = cold && (hour >= 17 || hour < 9) ? 25 : 0;
-      const loadW =
-        ((baseW + heaterW) * weather + (hour >= 18 && hour < 23 ? eveningW * mood : 0)) *
-        around(0.3);
+      const livedInW =
+        (baseW + heaterW) * weather + (hour >= 18 && hour < 23 ? eveningW * mood : 0);
+      const loadW = (isParked(day) ? STANDBY_W : livedInW) * around(0.3);
       const solarW = sun * Math.max(0, Math.sin((Math.PI * (hour - 6)) / 12));
       return steadyBucket(at, { loadW, solarW, shoreW: onShore ? loadW : 0 });
     });

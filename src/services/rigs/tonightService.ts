@@ -80,7 +80,7 @@ export function createTonightService({
     const byControlUnit = from(members.filter(({ type }) => isControlUnit(type)).slice(0, 1));
     if (byControlUnit.use) return byControlUnit;
     const byPacks = from(members.filter(({ type }) => type === 'bms'));
-    return byPacks.recentWh.length > byControlUnit.recentWh.length ? byPacks : byControlUnit;
+    return byPacks.recentWh.length >= byControlUnit.recentWh.length ? byPacks : byControlUnit;
   }
 
   /** Brings a group's study up to date, one study at a time. It costs nothing when it already is. */
@@ -111,7 +111,7 @@ export function createTonightService({
       const night = store.getState()[group.id];
       const bank = bankOf(group);
       if (bank.stale) return { kind: 'stale' };
-      return night && now < night.until ? judgeNight(night, bank, now) : undefined;
+      return night && judgeNight(night, bank, now);
     },
   };
 }
