@@ -9,8 +9,11 @@ import { answerHistory } from '@sunberth/core/energy/answers';
 import { packBuckets } from '@sunberth/core/energy/packing';
 import { groupBuckets } from '@sunberth/core/energy/periods';
 import { LONGEST_GAP_MS, rollUp } from '@sunberth/core/energy/recorder';
+import { bisector } from 'd3-array';
 import { findCalendar } from '../../server/history/calendar';
 import type { Memory } from './memory';
+
+const byTime = bisector(({ at }: { at: number }) => at);
 
 export function mountHistory({
   serve,
@@ -19,7 +22,10 @@ export function mountHistory({
 }: Pick<Memory, 'serve' | 'clock' | 'devices'>): void {
   const samplesOf = (id: string) => devices.get(id)?.samples ?? [];
   const samplesAround = (id: string, from: number, to: number) =>
-    samplesOf(id).filter(({ at }) => at >= from - LONGEST_GAP_MS && at <= to + LONGEST_GAP_MS);
+    samplesOf(id).slice(
+      byTime.left(samplesOf(id), from - LONGEST_GAP_MS),
+      byTime.right(samplesOf(id), to + LONGEST_GAP_MS),
+    );
 
   serve(getHistory, ({ params: { id }, query }) => {
     const calendar = findCalendar(query, clock.now());
@@ -28,7 +34,7 @@ export function mountHistory({
 
   serve(getHistoryDays, ({ params: { id }, query }) => {
     const { days } = findCalendar({ ...query, range: 'month' }, clock.now());
-    return groupBuckets(rollUp(samplesOf(id)), days);
+    return groupBuckets(rollUp(samplesAround(id, Math.min(...days), Math.max(...days))), days);
   });
 
   serve(getHistoryBuckets, ({ params: { id }, query: { from, to } }) => ({

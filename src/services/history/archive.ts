@@ -2,8 +2,10 @@ import { DAY } from '@sunberth/core/clock';
 import type { Bucket, Period } from '@sunberth/core/energy/bucket';
 import { byStart, covers, inOrder, mergeSources } from '@sunberth/core/energy/merge';
 import { dayBoundaries, groupBuckets } from '@sunberth/core/energy/periods';
+import { groups } from 'd3-array';
 import type { Device } from '../devices/device';
-import type { Row, RowKind, Shelves } from './shelves';
+import type { DevicesService } from '../devices/devicesService';
+import type { RowKind, Shelves } from './shelves';
 
 /** For all devices together. Android gives the whole app 6 MB. */
 const BUDGET_BYTES: Record<RowKind, number> = { quarters: 2_850_000, totals: 900_000 };
@@ -22,7 +24,7 @@ const fuller = (stored: Bucket | undefined, given: Bucket) =>
 export type Archive = ReturnType<typeof createArchive>;
 
 /** The history on the phone: quarter hours while there is room for them, then daily totals. */
-export function createArchive(shelves: Shelves) {
+export function createArchive(shelves: Shelves, devices: Pick<DevicesService, 'get'>) {
   let lastTurn: Promise<unknown> = Promise.resolve();
   function inTurn(work: () => Promise<void>) {
     const turn = lastTurn.then(work);
@@ -51,7 +53,9 @@ export function createArchive(shelves: Shelves) {
   }
 
   /** A bound device's days are summed with and without the cloud, so that one outlasts sign-out. */
-  async function condense({ device, start }: Row) {
+  async function condense(deviceId: string, start: number) {
+    const device = devices.get(deviceId);
+    if (!device) return;
     const days = [start, start + DAY - 1].flatMap((at) => dayBoundaries('day', new Date(at)));
     const [from, to] = [Math.min(...days), Math.max(...days)];
     for (const view of device.cloud ? [device, { ...device, cloud: undefined }] : [device]) {
@@ -62,24 +66,18 @@ export function createArchive(shelves: Shelves) {
   async function keepBudget(kind: RowKind) {
     const rows = (await shelves.rows()).filter((row) => row.kind === kind);
     if (rows.length * LARGEST_ROW_BYTES <= BUDGET_BYTES[kind]) return;
-    let bytes = 0;
-    for (const row of rows) bytes += await shelves.bytesOf(row);
-    for (const start of new Set(rows.map((row) => row.start).sort((a, b) => a - b))) {
-      if (bytes <= BUDGET_BYTES[kind]) return;
-      const oldest = rows.filter((row) => row.start === start);
-      if (kind === 'quarters') for (const row of oldest) await condense(row);
-      for (const row of oldest) {
-        bytes -= await shelves.bytesOf(row);
-        await shelves.remove(row.key);
-      }
+    let excess = (await shelves.bytesOf(rows)) - BUDGET_BYTES[kind];
+    for (const [start, oldest] of groups(rows, (row) => row.start).sort(([a], [b]) => a - b)) {
+      if (excess <= 0) return;
+      const deviceIds = new Set(oldest.map(({ deviceId }) => deviceId));
+      if (kind === 'quarters') for (const deviceId of deviceIds) await condense(deviceId, start);
+      excess -= await shelves.bytesOf(oldest);
+      for (const { key } of oldest) await shelves.remove(key);
     }
   }
 
-  let swept = false;
   const write = (work: () => Promise<void>) =>
     inTurn(async () => {
-      if (!swept) await shelves.sweep();
-      swept = true;
       await work();
       await keepBudget('quarters');
       await keepBudget('totals');
@@ -133,12 +131,12 @@ export function createArchive(shelves: Shelves) {
 
     /** A moment on the oldest day that anything is stored of. */
     async oldest(device: Device): Promise<number> {
-      const rows = (await shelves.rows()).filter((row) => row.device.id === device.id);
+      const rows = (await shelves.rows()).filter((row) => row.deviceId === device.id);
       const firstOf = async (kind: RowKind) => {
         const ofKind = rows.filter((row) => row.kind === kind);
         const start = Math.min(...ofKind.map((row) => row.start));
         const first = await Promise.all(
-          ofKind.filter((row) => row.start === start).map(shelves.load),
+          ofKind.filter((row) => row.start === start).map(({ key }) => shelves.load(key)),
         );
         return Math.min(...first.flat().map((bucket) => bucket.start));
       };

@@ -40,7 +40,7 @@ export function createBucketLogSource(
       const stored = await bookmark.load();
       // A bookmark from the future was made by a wrong clock, and would hide all that is new.
       const mark = stored && stored.newest <= startedAt ? stored : { newest: 0, unread: [] };
-      const unread = [{ since: mark.newest, until: startedAt }, ...mark.unread];
+      const unread = [{ since: mark.newest + BUCKET_MS, until: startedAt }, ...mark.unread];
 
       for (const [index, stretch] of unread.entries()) {
         let batch: Bucket[] = [];

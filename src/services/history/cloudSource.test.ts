@@ -112,6 +112,22 @@ describe('history from the cloud', () => {
     expect([...phone.disk.rows.keys()].filter((key) => key.startsWith('history'))).toEqual([]);
   });
 
+  test('is swept up at the next start when the app dies while signing out', async () => {
+    const phone = await signedIn();
+    phone.bind('A', samples.slice(-100));
+    await phone.history.sync('A');
+    const historyRows = () => [...phone.disk.rows].filter(([key]) => key.startsWith('history'));
+    const left = historyRows();
+    phone.devices.dropBinding('A');
+    await phone.clock.advance(MINUTE);
+    for (const [key, row] of left) phone.disk.rows.set(key, row);
+
+    await phone.start();
+    expect(historyRows()).not.toEqual([]);
+    await phone.clock.advance(MINUTE);
+    expect(historyRows()).toEqual([]);
+  });
+
   test('is cut into new days when the vehicle crosses into another zone', async () => {
     const phone = await signedIn();
     phone.bind('A', samples);

@@ -15,7 +15,7 @@ beforeAll(() => {
   return vi.unstubAllEnvs;
 });
 
-function exported(kind, locale, name = 'Van') {
+function exported(kind, locale, name = 'Van', at = TWO_O_CLOCK + 23 * HOUR) {
   const buckets = rollUp(
     [0, HOUR].map((ms) => ({
       at: TWO_O_CLOCK + ms,
@@ -27,7 +27,7 @@ function exported(kind, locale, name = 'Van') {
   const ownDays = { readAt: TWO_O_CLOCK, days: [{ daysAgo: 1, solarWh: 1240, peakW: 315 }] };
   const i18n = createInstance();
   i18n.init({ resources, lng: locale, initAsync: false, interpolation: { escapeValue: false } });
-  return toCsvFile(kind, { at: TWO_O_CLOCK, buckets, days, ownDays }, { name, locale, i18n });
+  return toCsvFile(kind, { at, buckets, days, ownDays }, { name, locale, i18n });
 }
 const lines = (...request) => exported(...request).text.split('\r\n');
 
@@ -45,6 +45,10 @@ test('a day with no record has empty cells, not zeros', () => {
     'Van,2027-10-31,2,0,0.6252,-1250.4,-1250.4,-1250.4',
   ]);
   expect(exported('days', 'en-GB').name).toBe('Van Daily totals 2027-10-25 2027-10-31.csv');
+});
+
+test('today’s share recorded is of the time that has passed, as on the screen', () => {
+  expect(lines('days', 'en-GB', 'Van', TWO_O_CLOCK + 3 * HOUR).at(-1)).toMatch('2027-10-31,10,');
 });
 
 test('a Swiss spreadsheet gets semicolons with decimal points', () => {

@@ -52,7 +52,10 @@ export function toCsvFile(
   }
 
   const totalsColumns = (periods: Period[]): Column<Period>[] => [
-    [`${t('figure.recorded')} (%)`, (row) => Math.round(recordedPct(row.seconds, row) * 10) / 10],
+    [
+      `${t('figure.recorded')} (%)`,
+      (row) => Math.round(recordedPct(row.seconds, row, view.at) * 10) / 10,
+    ],
     ...flowsIn(periods).map((flow): Column<Period> => [
       `${t(`flow.${flow}`)} (kWh)`,
       ({ wh }) => toKWh(wh[flow]),

@@ -1,7 +1,7 @@
 import { openDailyLog, type DeviceDay } from '@sunberth/core/profiles/dailyLog';
 import { z } from 'zod';
 import type { Device } from '../devices/device';
-import { deviceFolder } from './shelves';
+import { deviceFolder, NotStoredError } from './shelves';
 import type { HistoryDependencies, Source } from './source';
 
 const MOST_DAYS = 1100;
@@ -65,7 +65,7 @@ export function createDailyLogSource({
         if ((done + 1) % DAYS_PER_WRITE > 0 && done + 1 < missing.length) continue;
         // If a new day began meanwhile, some of these days were read one place along.
         if ((await openDailyLog(unit))?.daysRun !== daysRun || signal.aborted) return;
-        await record.save({ readAt, daysRun, days });
+        if (!(await record.save({ readAt, daysRun, days }))) throw new NotStoredError();
         onNews();
       }
     },

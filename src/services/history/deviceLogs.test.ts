@@ -64,6 +64,15 @@ describe('the 15-minute log', () => {
     );
   });
 
+  test('sets nothing in motion when it has nothing new', async () => {
+    const rig = await connectedTo(controlUnit);
+    await rig.finish();
+    const changes = [];
+    rig.history.onChange((_, reach) => changes.push(reach));
+    await rig.clock.until(rig.history.sync(rig.deviceId));
+    expect(changes).not.toContain('past');
+  });
+
   test('is not marked as read while the phone cannot store it', async () => {
     const rig = await connectedTo(controlUnit);
     await rig.until(() => rig.download()?.percent >= 30);

@@ -12,11 +12,11 @@ import { accountFolder, createShelves, deviceFolder } from './shelves';
 import type { HistoryDependencies } from './source';
 import { createViewWatcher } from './views';
 
-const SAVE_LIVE_EVERY_MS = 5 * MINUTE;
+const SAVE_LIVE_EVERY_MS = MINUTE;
 const READ_LOG_EVERY_MS = HOUR;
 const FETCH_CLOUD_EVERY_MS = 15 * MINUTE;
 /** Lets the first screen settle before history takes its share of the phone. */
-const CLOUD_DELAY_MS = 3 * SECOND;
+const SETTLE_MS = 3 * SECOND;
 
 type ChangeListener = (deviceId: string, reach: 'lastMinutes' | 'past') => void;
 
@@ -40,7 +40,8 @@ export function createHistoryService(services: HistoryDependencies) {
   const announce = (deviceId: string) => events.emit('change', deviceId, 'past');
   const onChange = (listener: ChangeListener) => events.on('change', listener);
 
-  const archive = createArchive(createShelves(storage, devices));
+  const shelves = createShelves(storage, devices);
+  const archive = createArchive(shelves, devices);
   const bucketLog = createBucketLogSource(services, archive);
   const dailyLog = createDailyLogSource(services);
   const cloudSource = createCloudSource(services, archive);
@@ -80,7 +81,7 @@ export function createHistoryService(services: HistoryDependencies) {
     const due = devices
       .list()
       .filter(({ id, cloud }) => cloud && withHistory(id) && cloudPace.isDue(id, now));
-    if (due.length > 0) await sleep(platform.clock, CLOUD_DELAY_MS);
+    if (due.length > 0) await sleep(platform.clock, SETTLE_MS);
     for (const { id } of due) await syncCloud(id);
   }
 
@@ -116,6 +117,8 @@ export function createHistoryService(services: HistoryDependencies) {
     if (!foreground) for (const deviceId of recordings.keys()) void saveLive(deviceId);
   });
   cloudDevices.store.subscribe(({ list }) => list === 'loaded' && void syncBoundDevices());
+  // Listing the rows sweeps up after a sign-out that was cut short, even if no device is left.
+  platform.clock.after(SETTLE_MS, () => void shelves.rows().catch(() => undefined));
 
   return {
     /** How each device's download stands, by path. */

@@ -2,6 +2,7 @@ import { DAY } from '@sunberth/core/clock';
 import type { Bucket } from '@sunberth/core/energy/bucket';
 import { byStart, inOrder } from '@sunberth/core/energy/merge';
 import { packBuckets, unpackBuckets } from '@sunberth/core/energy/packing';
+import { group, range, sum } from 'd3-array';
 import { z } from 'zod';
 import type { Device } from '../devices/device';
 import type { DevicesService } from '../devices/devicesService';
@@ -21,7 +22,8 @@ const SHELVES = {
 type Shelf = keyof typeof SHELVES;
 
 const ROOT = 'history/';
-const ROW_KEY = /^history\/([^/]+)\/.*?(\w+)\/(\d+)$/;
+const ROW_KEY = /\/(\w+)\/(\d+)$/;
+const BOOKMARK = 'bookmark';
 const ROW_FORMAT = { version: 1, schema: z.string() };
 const ENVELOPE_BYTES = 40;
 
@@ -29,94 +31,111 @@ export const deviceFolder = (deviceId: string) => `${ROOT}${encodeURIComponent(d
 export const accountFolder = (deviceId: string) => `${deviceFolder(deviceId)}account/`;
 
 /** What came from the account is filed under its binding, so that no later owner can read it. */
-function folderOf({ id, cloud }: Device, shelf: Shelf) {
-  const owner = SHELVES[shelf].fromAccount ? `${accountFolder(id)}${cloud?.id}/` : deviceFolder(id);
-  return `${owner}${shelf}/`;
-}
+const bindingFolder = ({ id, cloud }: Device) => `${accountFolder(id)}${cloud?.id}/`;
+
+const folderOf = (device: Device, shelf: Shelf) =>
+  `${SHELVES[shelf].fromAccount ? bindingFolder(device) : deviceFolder(device.id)}${shelf}/`;
 
 /** Where a source notes how far it has got. */
-export const bookmarkKey = (device: Device, shelf: Shelf) => `${folderOf(device, shelf)}bookmark`;
+export const bookmarkKey = (device: Device, shelf: Shelf) => folderOf(device, shelf) + BOOKMARK;
 
 /** The phone refused a write, most likely because its storage is full. */
 export class NotStoredError extends Error {}
 
 export interface Row {
   key: string;
-  device: Device;
-  shelf: Shelf;
+  deviceId: string;
   kind: RowKind;
   start: number;
+  /** Known once it has been read or written. */
+  bytes?: number;
+}
+
+const isShelf = (name: string): name is Shelf => name in SHELVES;
+const deviceIdIn = (key: string) => decodeURIComponent(key.split('/')[1] ?? '');
+const sizeOf = (key: string, text: string) => key.length + text.length + ENVELOPE_BYTES;
+
+function rowOf(key: string): Row | undefined {
+  const [, shelf = '', index] = ROW_KEY.exec(key) ?? [];
+  if (!isShelf(shelf)) return undefined;
+  const { kind } = SHELVES[shelf];
+  return { key, deviceId: deviceIdIn(key), kind, start: Number(index) * ROW_SPAN_MS[kind] };
 }
 
 export type Shelves = ReturnType<typeof createShelves>;
 
 /** Packed buckets in bounded rows, by device and source. It keeps only their keys in memory. */
 export function createShelves(storage: StorageService, devices: Pick<DevicesService, 'get'>) {
-  /** The size of each row, once it has been read or written. */
-  let listing: Promise<Map<string, number | undefined>> | undefined;
-  const sizes = () =>
-    (listing ??= storage.keys(ROOT).then(
-      (keys) => new Map(keys.filter((key) => ROW_KEY.test(key)).map((key) => [key, undefined])),
-      (error: unknown) => {
-        listing = undefined;
-        throw error;
-      },
-    ));
+  const recordOf = (key: string) => storage.cached(key, ROW_FORMAT);
 
-  const keyOf = (device: Device, shelf: Shelf, at: number) =>
-    `${folderOf(device, shelf)}${Math.floor(at / ROW_SPAN_MS[SHELVES[shelf].kind])}`;
-
-  /** Undefined once its device or its binding has gone. */
-  function rowOf(key: string): Row | undefined {
-    const [, id = '', name = '', index] = ROW_KEY.exec(key) ?? [];
-    const device = devices.get(decodeURIComponent(id));
-    if (!device || !(name in SHELVES)) return undefined;
-    const shelf = name as Shelf;
-    const { kind, fromAccount } = SHELVES[shelf];
-    const start = Number(index) * ROW_SPAN_MS[kind];
-    const isCurrent = key === keyOf(device, shelf, start) && (device.cloud || !fromAccount);
-    return isCurrent ? { key, device, shelf, kind, start } : undefined;
+  /** False once its device or its binding has gone. */
+  function isCurrent(key: string) {
+    const device = devices.get(deviceIdIn(key));
+    if (!device) return false;
+    return (
+      !key.startsWith(accountFolder(device.id)) ||
+      (!!device.cloud && key.startsWith(bindingFolder(device)))
+    );
   }
 
-  async function noteSize(key: string, text: string) {
-    const bytes = key.length + text.length + ENVELOPE_BYTES;
-    (await sizes()).set(key, bytes);
-    return bytes;
+  /** Also removes what is left of devices and bindings that went while the app was being closed. */
+  async function list() {
+    const rows = new Map<string, Row>();
+    for (const key of await storage.keys(ROOT)) {
+      const row = rowOf(key);
+      if (!isCurrent(key)) await recordOf(key).remove();
+      else if (row) rows.set(key, row);
+    }
+    return rows;
   }
 
-  const loadText = async (key: string) => (await storage.cached(key, ROW_FORMAT).load()) ?? '';
+  let listing: ReturnType<typeof list> | undefined;
+  const known = () =>
+    (listing ??= list().catch((error: unknown) => {
+      listing = undefined;
+      throw error;
+    }));
+
+  async function loadText(row: Row) {
+    const text = (await recordOf(row.key).load()) ?? '';
+    row.bytes = sizeOf(row.key, text);
+    return text;
+  }
 
   async function remove(key: string) {
-    (await sizes()).delete(key);
-    await storage.cached(key, ROW_FORMAT).remove();
+    (await known()).delete(key);
+    await recordOf(key).remove();
   }
 
-  async function load({ device, shelf, key }: Pick<Row, 'device' | 'shelf' | 'key'>) {
-    const known = await sizes();
-    if (!known.has(key)) return [];
-    const text = await loadText(key);
+  async function load(key: string) {
+    const rows = await known();
+    const row = rows.get(key);
+    if (!row) return [];
+    const text = await loadText(row);
     try {
       return unpackBuckets(text);
     } catch {
       // Without its bookmark the source is read again from the start, which mends the row.
-      if (known.delete(key) && shelf !== 'live') await remove(bookmarkKey(device, shelf));
+      const bookmark = key.replace(/\d+$/, BOOKMARK);
+      if (rows.delete(key) && !bookmark.endsWith(`/live/${BOOKMARK}`)) await remove(bookmark);
       return [];
     }
   }
 
   async function save(key: string, text: string) {
-    if (!rowOf(key)) return;
-    if (!(await storage.cached(key, ROW_FORMAT).save(text))) throw new NotStoredError();
-    await noteSize(key, text);
+    const row = rowOf(key);
+    if (!row || !isCurrent(key)) return;
+    if (!(await recordOf(key).save(text))) throw new NotStoredError();
+    (await known()).set(key, { ...row, bytes: sizeOf(key, text) });
   }
 
   return {
     async read(device: Device, shelf: Shelf, from: number, to: number): Promise<Bucket[]> {
       const span = ROW_SPAN_MS[SHELVES[shelf].kind];
-      const rows: Promise<Bucket[]>[] = [];
-      for (let at = from - (from % span); at < to; at += span) {
-        rows.push(load({ device, shelf, key: keyOf(device, shelf, at) }));
-      }
+      const folder = folderOf(device, shelf);
+      const rows = range(Math.floor(from / span), to / span).map((index) =>
+        load(`${folder}${index}`),
+      );
       return (await Promise.all(rows)).flat().filter(({ start }) => start >= from && start < to);
     },
 
@@ -130,11 +149,12 @@ export function createShelves(storage: StorageService, devices: Pick<DevicesServ
       buckets: readonly Bucket[],
       choose: (stored: Bucket | undefined, given: Bucket) => Bucket | undefined,
     ) {
-      const keys = buckets.map(({ start }) => keyOf(device, shelf, start));
-      for (const key of new Set(keys)) {
-        const row = byStart(await load({ device, shelf, key }));
+      const span = ROW_SPAN_MS[SHELVES[shelf].kind];
+      for (const [index, ofRow] of group(buckets, ({ start }) => Math.floor(start / span))) {
+        const key = `${folderOf(device, shelf)}${index}`;
+        const row = byStart(await load(key));
         let changed = false;
-        for (const given of buckets.filter((_, index) => keys[index] === key)) {
+        for (const given of ofRow) {
           const chosen = choose(row.get(given.start), given);
           changed ||= chosen !== row.get(given.start);
           if (chosen) row.set(given.start, chosen);
@@ -145,20 +165,19 @@ export function createShelves(storage: StorageService, devices: Pick<DevicesServ
       }
     },
 
-    rows: async () => [...(await sizes()).keys()].flatMap((key) => rowOf(key) ?? []),
-    bytesOf: async ({ key }: Row) => (await sizes()).get(key) ?? noteSize(key, await loadText(key)),
+    rows: async () => [...(await known()).values()],
+
+    async bytesOf(rows: Row[]) {
+      for (const row of rows) if (row.bytes === undefined) await loadText(row);
+      return sum(rows, ({ bytes }) => bytes);
+    },
     load,
     remove,
 
     async removeFolder(folder: string) {
-      const known = await sizes();
-      for (const key of known.keys()) if (key.startsWith(folder)) known.delete(key);
+      const rows = await known();
+      for (const key of rows.keys()) if (key.startsWith(folder)) rows.delete(key);
       await storage.removeAll(folder);
-    },
-
-    /** Removes the rows of devices and bindings that went while the app was being closed. */
-    async sweep() {
-      for (const key of [...(await sizes()).keys()]) if (!rowOf(key)) await remove(key);
     },
   };
 }
