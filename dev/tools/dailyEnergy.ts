@@ -2,12 +2,13 @@ import { tz } from '@date-fns/tz';
 import { SECOND } from '@sunberth/core/clock';
 import { groupBuckets, recordedPct } from '@sunberth/core/energy/periods';
 import { rollUp } from '@sunberth/core/energy/recorder';
-import { InvalidArgumentError, program } from 'commander';
+import { InvalidArgumentError } from 'commander';
 import { addDays } from 'date-fns/addDays';
 import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
 import { formatISO } from 'date-fns/formatISO';
 import Papa from 'papaparse';
-import { EnergyLogError, readEnergyLog } from './energyLog';
+import { readEnergyLog } from './energyLog';
+import { runLogCommand } from './logCommand';
 
 const LONGEST_INTERVAL_S = 86_400;
 
@@ -37,16 +38,9 @@ function printDailyEnergy(file: string, { zone, interval }: { zone: string; inte
   console.log(Papa.unparse({ fields, data }, { newline: '\n' }));
 }
 
-try {
-  program
-    .name('npm run -s daily-energy --')
+runLogCommand('daily-energy', (command) =>
+  command
     .description("Prints each day's energy in a CSV log, by the app's own rule.")
-    .argument('<file>', 'a CSV file with the columns time, solarW and loadW')
-    .requiredOption('--zone <zone>', 'the time zone of the days, such as Europe/Berlin')
     .requiredOption('--interval <seconds>', 'how often the log has a row', parseInterval)
-    .action(printDailyEnergy)
-    .parse();
-} catch (error) {
-  if (error instanceof EnergyLogError) program.error(error.message);
-  throw error;
-}
+    .action(printDailyEnergy),
+);
