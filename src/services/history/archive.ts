@@ -5,6 +5,7 @@ import { dayBoundaries, groupBuckets } from '@sunberth/core/energy/periods';
 import { groups } from 'd3-array';
 import type { Device } from '../devices/device';
 import type { DevicesService } from '../devices/devicesService';
+import { createTurns } from '../turns';
 import type { RowKind, Shelves } from './shelves';
 
 /** For all devices together. Android gives the whole app 6 MB. */
@@ -25,12 +26,7 @@ export type Archive = ReturnType<typeof createArchive>;
 
 /** The history on the phone: quarter hours while there is room for them, then daily totals. */
 export function createArchive(shelves: Shelves, devices: Pick<DevicesService, 'get'>) {
-  let lastTurn: Promise<unknown> = Promise.resolve();
-  function inTurn(work: () => Promise<void>) {
-    const turn = lastTurn.then(work);
-    lastTurn = turn.catch(() => undefined);
-    return turn;
-  }
+  const inTurn = createTurns();
 
   async function buckets(device: Device, from: number, to: number, unshelved: Bucket[] = []) {
     const [log, cloud, shelved] = await Promise.all([

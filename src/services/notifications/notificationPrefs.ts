@@ -9,6 +9,7 @@ import { dequal } from 'dequal/lite';
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 import type { BaseServices } from '../baseServices';
+import { createTurns } from '../turns';
 
 type Change = Partial<NotificationPref> & Pick<NotificationPref, 'deviceId'>;
 
@@ -34,25 +35,23 @@ export async function createNotificationPrefs({ storage, cloud }: BaseServices) 
   const publish = () =>
     store.setState({ prefs: confirmed && [...pending].reduce(withChange, confirmed) });
 
-  let turn: Promise<unknown> = Promise.resolve();
   /** One request at a time, so that quick taps arrive in their order. */
-  function inTurn(ask: () => Promise<NotificationPref[]>) {
-    const done = turn.then(ask).then((prefs) => {
+  const inTurn = createTurns();
+  const confirm = (ask: () => Promise<NotificationPref[]>) =>
+    inTurn(async () => {
+      const prefs = await ask();
       if (!dequal(prefs, confirmed)) void record.save(prefs);
       confirmed = prefs;
     });
-    turn = done.catch(() => {});
-    return done;
-  }
   const list = () => cloud.call(listNotificationPrefs, {});
 
   return {
     store,
-    load: () => inTurn(list).then(publish),
+    load: () => confirm(list).then(publish),
     change: (change: Change) => {
       pending.add(change);
       publish();
-      return inTurn(async () => {
+      return confirm(async () => {
         // Read first, or this would undo what another phone has changed.
         const prefs = withChange(await list(), change);
         await cloud.call(setNotificationPref, { body: prefIn(prefs, change.deviceId) });

@@ -2,10 +2,10 @@ import { SECOND, type Clock } from '@sunberth/core/clock';
 import type { Radio, RadioLink } from '@sunberth/core/link/radio';
 import { Platform } from 'react-native';
 import type { BleManager } from 'react-native-ble-plx';
+import { createTurns, type InTurn } from '../../turns';
 import { createAttempt, type Attempt } from './attempt';
 import { toRadioError } from './errors';
 import { prepareLink } from './link';
-import { createTurns, type InTurn } from './turns';
 
 const CONNECT_TIMEOUT_MS = 8 * SECOND;
 const RELEASE_TIMEOUT_MS = 3 * SECOND;

@@ -13,9 +13,9 @@ import { decode, encode } from 'base-64';
 import { createNanoEvents } from 'nanoevents';
 import type { Characteristic, Device } from 'react-native-ble-plx';
 import { duringSystemDialog, readAppState } from '../lifecycle';
+import { createTurns, type InTurn } from '../../turns';
 import type { Attempt } from './attempt';
 import { toPairingError, toRadioError } from './errors';
-import { createTurns, type InTurn } from './turns';
 
 const DISCOVERY_TIMEOUT_MS = 10 * SECOND;
 const CALL_TIMEOUT_MS = 3 * SECOND;
