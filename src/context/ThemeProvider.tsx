@@ -1,7 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useMemo, type PropsWithChildren } from 'react';
-import { useColorScheme } from 'react-native';
-import { PaperProvider } from 'react-native-paper';
+import { useEffect, useMemo, useState, type PropsWithChildren } from 'react';
+import { AccessibilityInfo, useColorScheme } from 'react-native';
+import { PaperProvider, ThemeProvider as PaperTheme } from 'react-native-paper';
 import { Glyph, type IconName } from '../components/ui/Icon';
 import { Colors } from '../constants/Colors';
 import { paperTheme } from '../constants/Themes';
@@ -15,12 +15,23 @@ const paperSettings = {
   ),
 };
 
+function useSystemReducesMotion() {
+  const [reduced, setReduced] = useState(false);
+  useEffect(() => {
+    void AccessibilityInfo.isReduceMotionEnabled().then(setReduced);
+    const listening = AccessibilityInfo.addEventListener('reduceMotionChanged', setReduced);
+    return () => listening.remove();
+  }, []);
+  return reduced;
+}
+
 export function ThemeProvider({ children }: PropsWithChildren) {
   const { platform } = useServices();
   const appearance = usePreference('appearance');
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = appearance === 'system' ? systemScheme : appearance;
-  const theme = useMemo(() => paperTheme(scheme), [scheme]);
+  const scale = useSystemReducesMotion() ? 0 : 1;
+  const theme = useMemo(() => ({ ...paperTheme(scheme), animation: { scale } }), [scheme, scale]);
 
   useEffect(() => {
     platform.window.applyAppearance(appearance, Colors[scheme].canvas);
@@ -30,7 +41,8 @@ export function ThemeProvider({ children }: PropsWithChildren) {
     <ThemeContext value={scheme}>
       <PaperProvider theme={theme} settings={paperSettings}>
         <StatusBar style="light" />
-        {children}
+        {/* Given a theme, Paper's provider always sets its animations to full length. */}
+        <PaperTheme theme={theme}>{children}</PaperTheme>
       </PaperProvider>
     </ThemeContext>
   );

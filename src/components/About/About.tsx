@@ -35,7 +35,11 @@ export function About() {
       <Section icon="license" title={t('about.licences')} caption={t('about.licencesHint')}>
         <RowGroup>
           {Object.entries(licences).map(([licence, packages]) => (
-            <Row key={licence} label={licence} caption={packages.join(', ')} />
+            <Row
+              key={licence}
+              label={licence.replace(' AND ', ', ')}
+              caption={packages.join(', ')}
+            />
           ))}
         </RowGroup>
       </Section>

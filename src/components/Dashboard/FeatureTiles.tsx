@@ -34,7 +34,7 @@ export function FeatureTiles({ device }: { device: Device }) {
         <Touchable
           key={screen}
           onPress={() => navigation.navigate(screen, { deviceId: device.id })}
-          style={[styles.tile, cramped && { minWidth: features.length === 4 ? '40%' : '30%' }]}
+          style={[styles.tile, cramped && { flexBasis: features.length === 4 ? '40%' : '30%' }]}
         >
           <Card style={styles.face}>
             <Icon name={icon} size={26} />
@@ -50,7 +50,7 @@ export function FeatureTiles({ device }: { device: Device }) {
 
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  tile: { flex: 1, gap: 6 },
+  tile: { flexGrow: 1, flexBasis: 0, gap: 6 },
   face: { alignItems: 'center', paddingHorizontal: 0, paddingVertical: 15 },
   caption: { marginHorizontal: -4 },
 });

@@ -1,6 +1,6 @@
 import { alarmKind } from '@sunberth/core/alarms/catalogue';
 import { severityRank } from '@sunberth/core/alarms/episode';
-import { greatest } from 'd3-array';
+import { greatest, min } from 'd3-array';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -34,8 +34,10 @@ export function RigAge({ rig }: { rig: Rig }) {
   const format = useFormat();
   const lastSeen = useDerived(telemetry.store, () => {
     const { stale, at } = rigs.picture(rig);
-    const offline = rig.deviceIds.every((id) => telemetry.status(id).connection === 'offline');
-    return stale || offline ? at : 'now';
+    if (stale) return at;
+    const shown = rig.deviceIds.map((id) => telemetry.status(id)).filter((one) => !one.stale);
+    const offline = shown.filter(({ connection }) => connection === 'offline');
+    return min(offline, ({ sample }) => sample?.at) ?? 'now';
   });
   const age = useClock((now) => typeof lastSeen === 'number' && format.ago(now - lastSeen));
   if (lastSeen === 'now') return <Badge icon="access-point" tone="accent" label={t('live')} />;

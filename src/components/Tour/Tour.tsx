@@ -7,6 +7,7 @@ import { useAppNavigation } from '../../navigation/routes';
 import { ActionButton } from '../ui/ActionButton';
 import { EmptyState } from '../ui/EmptyState';
 import { Page } from '../ui/Page';
+import { useAnnouncement } from '../ui/useAnnouncement';
 
 const STOPS = [
   { key: 'nearby', icon: 'bluetooth-connect' },
@@ -21,20 +22,17 @@ export function Tour() {
   const colors = useColors();
   const [index, setIndex] = useState(0);
   const stop = STOPS[index] ?? STOPS[0];
+  const title = t(`tour.${stop.key}.title`);
+  const text = t(`tour.${stop.key}.text`);
   const isLast = index === STOPS.length - 1;
   const leave = () => navigation.goBack();
 
+  useAnnouncement(index > 0 && `${title}\n${text}`);
   useEffect(() => preferences.update({ tourSeen: true }), [preferences]);
 
   return (
     <Page>
-      <View aria-live="polite" style={styles.stop}>
-        <EmptyState
-          icon={stop.icon}
-          title={t(`tour.${stop.key}.title`)}
-          text={t(`tour.${stop.key}.text`)}
-        />
-      </View>
+      <EmptyState icon={stop.icon} title={title} text={text} />
       <View
         accessible
         role="img"
@@ -73,7 +71,6 @@ export function Tour() {
 }
 
 const styles = StyleSheet.create({
-  stop: { flexGrow: 1 },
   dots: { flexDirection: 'row', justifyContent: 'center', gap: 8, marginBottom: 12 },
   dot: { width: 8, height: 8, borderRadius: 4 },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
