@@ -3,7 +3,7 @@ import type { Express } from 'express';
 import { once } from 'node:events';
 import http from 'node:http';
 import https from 'node:https';
-import { isIPv6, type AddressInfo } from 'node:net';
+import { isIPv6, type AddressInfo, type Socket } from 'node:net';
 import type { Settings } from '../settings';
 
 const SHUTDOWN_GRACE_MS = 20 * SECOND;
@@ -35,6 +35,16 @@ export async function listen(
   const server = tls
     ? https.createServer({ ...options, ...tls }, app)
     : http.createServer(options, app);
+  const sockets = new Set<Socket>();
+  server.on('connection', (socket: Socket) => {
+    sockets.add(socket.once('close', () => sockets.delete(socket)));
+  });
+  function closeIdle() {
+    server.closeIdleConnections();
+    // Node spares a connection that has sent nothing yet, as one that a load balancer holds ready.
+    for (const socket of sockets) if (socket.bytesRead === 0) socket.destroy();
+  }
+
   await once(server.listen({ host, port, backlog: 4096 }), 'listening');
   const address = server.address() as AddressInfo;
 
@@ -43,7 +53,7 @@ export async function listen(
     /** Takes no new connection, and resolves once every accepted request is answered. */
     close: async () => {
       server.prependListener('request', (_, response) => response.setHeader('connection', 'close'));
-      const sweep = setInterval(() => server.closeIdleConnections(), 20);
+      const sweep = setInterval(closeIdle, 20);
       const deadline = setTimeout(() => server.closeAllConnections(), SHUTDOWN_GRACE_MS);
       await once(server.close(), 'close');
       clearInterval(sweep);
