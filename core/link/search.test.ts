@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { sampleUnit } from '../../dev/units/sampleDumps';
 import { createStockUnit } from '../../dev/units/stockUnit';
-import { watchUnits } from '../../dev/units/watchUnits';
+import { losing, stored, watchFor, watchUnits } from '../../dev/units/watchUnits';
 import { MINUTE, SECOND } from '../clock';
 import { PROFILES } from '../profiles/profiles';
 import { DESCRIPTION } from '../protocol/registers';
@@ -145,6 +145,27 @@ describe('the search for units', () => {
       known: [identity],
     });
     expect(placesOf(watch)).toEqual(['battery@48', 'controller@16']);
+  });
+
+  it('does not know a unit by 255 for good because interference hid its own address', async () => {
+    const watch = watchUnits([sampleUnit('renogyInverter')]);
+    const { conditions } = watch.peripheral;
+    conditions.delayMs = 100;
+    while (watch.requests.at(-1)?.register !== 4109) await watch.clock.advance(50);
+    conditions.silent = true;
+    await watch.clock.advance(7 * SECOND);
+    conditions.silent = false;
+    await watch.clock.advance(MINUTE);
+    expect(placesOf(watch)).toEqual(['renogyInverter@32']);
+  });
+
+  it('does not count a unit known at 255 twice because one reply was lost', async () => {
+    const known = stored(await watchFor(MINUTE, [sampleUnit('controller', { address: 255 })]));
+    const lost = new Set([0x000b]);
+    const watch = await watchFor(SECOND, [losing(sampleUnit('controller'), lost)], { known });
+    lost.clear();
+    await watch.clock.advance(MINUTE);
+    expect(placesOf(watch)).toEqual(['controller@255']);
   });
 
   it('says once, within half a minute, that nothing answers', async () => {

@@ -14,8 +14,7 @@ import type { UnitIdentity } from './unit';
 const PROBE_TIMEOUT_MS = 500;
 const PROBES_LISTENED_FOR = 8;
 const ALL_ADDRESSES = range(1, 247);
-/** At an address where a unit is expected. */
-const ATTEMPTS = 3;
+const ATTEMPTS_AT_255 = 3;
 
 /** One table for each distinct signature read, since some units ignore a read that they lack. */
 const PROBE_PROFILES = PROFILES.filter(
@@ -120,11 +119,8 @@ export async function searchUnits({
     }
   }
 
-  /** Asks "whoever is there", then prefers its own address, which still works once it has company. */
-  async function askAnyone(profile: Profile): Promise<void> {
-    const there = await examine({ address: ANY_ADDRESS, profile }, REPLY_TIMEOUT_MS);
-    if (!there) return;
-    const { identity, answeredFrom } = there;
+  /** Looks for a unit that answered 255 at its own address, which still works once it has company. */
+  async function findOwnAddress(identity: UnitIdentity, answeredFrom: number, profile: Profile) {
     const { ownAddress, addresses } = profileOf(identity);
     const stated =
       answeredFrom === ANY_ADDRESS
@@ -133,14 +129,21 @@ export async function searchUnits({
     const isPlaced = () =>
       [...found.values()].some((unit) => unit.address === stated || isSameModel(unit, identity));
 
-    for (let attempt = 0; attempt < ATTEMPTS; attempt++) {
-      if (stated && ALL_ADDRESSES.includes(stated)) await visit({ address: stated, profile });
-    }
+    if (stated && ALL_ADDRESSES.includes(stated)) await visit({ address: stated, profile });
     const isStranger = identity.profile === otherProfile.id;
     const places = addresses.map((address) => ({ address, profile }));
     await sweep(isStranger ? withEveryProbe(addresses) : places, isPlaced);
     // Several units can also look like one stranger, when each answers other reads.
-    if (isStranger ? found.size === 0 : !isPlaced()) report(identity);
+    return isStranger ? found.size > 0 : isPlaced();
+  }
+
+  /** The phone keeps a unit's address for good, so 255 has to win several times in a row. */
+  async function askAnyone(profile: Profile): Promise<void> {
+    for (let attempt = 1; attempt <= ATTEMPTS_AT_255; attempt++) {
+      const there = await examine({ address: ANY_ADDRESS, profile }, REPLY_TIMEOUT_MS);
+      if (!there || (await findOwnAddress(there.identity, there.answeredFrom, profile))) return;
+      if (attempt === ATTEMPTS_AT_255) report(there.identity);
+    }
   }
 
   /** A burst of interference can outlast every retry, and cost a unit its name or its table. */
@@ -159,7 +162,10 @@ export async function searchUnits({
       const profile = profileOf(unit);
       const places =
         profile === otherProfile ? withEveryProbe([unit.address]) : [{ ...unit, profile }];
-      for (const place of places) await visit(place);
+      // If it is missed at 255, it counts again at its own address.
+      for (let left = unit.address === ANY_ADDRESS ? ATTEMPTS_AT_255 : 1; left > 0; left--) {
+        for (const place of places) await visit(place);
+      }
     }
     for (const profile of PROBE_PROFILES) {
       if (found.size === 0) await askAnyone(profile);
