@@ -15,7 +15,7 @@ import { answerErrors } from './http/answer';
 import { createApp, logRequests, refuseUnknownPath } from './http/app';
 import { listen } from './http/listen';
 import { createServe } from './http/serve';
-import { createJobQueue, freeAbandonedJobs } from './jobs/queue';
+import { createJobQueue, hurryJobs } from './jobs/queue';
 import { createLifetime } from './lifetime';
 import { createLog } from './log';
 import { createMailer } from './mail/mailer';
@@ -78,7 +78,7 @@ export async function startServer(
 
     const working = work(lifetime.stopping);
     lifetime.onShutdown(() => working);
-    lifetime.every(MINUTE, 'freeing abandoned jobs', () => freeAbandonedJobs(db));
+    lifetime.every(MINUTE, 'hurrying jobs', () => hurryJobs(db));
 
     const { url, close } = await listen(app, settings);
     lifetime.onShutdown(close);

@@ -5,6 +5,9 @@ import type { z } from 'zod';
 import { createPool, type Queryable } from '../database/pool';
 
 const CONCURRENT_JOBS = 4;
+const LONGEST_PAUSE = '10 minutes';
+/** Over a week of such pauses. */
+const MAX_ATTEMPTS = 1200;
 
 /** Adds a job. In a transaction, the job exists only if that commits. */
 export type Enqueue<P> = (
@@ -24,8 +27,9 @@ export const enqueuer =
   <P>(name: string): Enqueue<P> =>
   async (db, payload, options) => {
     await db.query(
-      `SELECT graphile_worker.add_job($1, $2, run_at => now() + $3 * interval '1 millisecond')`,
-      [name, JSON.stringify(payload), options?.delayMs ?? 0],
+      `SELECT graphile_worker.add_job($1, $2, run_at => now() + $3 * interval '1 millisecond',
+         max_attempts => $4)`,
+      [name, JSON.stringify(payload), options?.delayMs ?? 0, MAX_ATTEMPTS],
     );
   };
 
@@ -35,11 +39,16 @@ export const queueLogger = (log: Logger) =>
     log[level === 'error' || level === 'warning' ? 'warn' : 'debug'](message);
   });
 
-/** The queue itself would leave a killed process's jobs locked for four hours. */
-export async function freeAbandonedJobs(db: Queryable): Promise<void> {
+/** The queue itself leaves a killed process's jobs for four hours, and failed ones for up to six. */
+export async function hurryJobs(db: Queryable): Promise<void> {
   await db.query(
     `SELECT graphile_worker.force_unlock_workers(array_agg(DISTINCT locked_by))
      FROM graphile_worker.jobs WHERE locked_at < now() - interval '3 minutes'`,
+  );
+  await db.query(
+    `SELECT graphile_worker.reschedule_jobs(array_agg(id), now() + $1::interval)
+     FROM graphile_worker.jobs WHERE attempts > 0 AND run_at > now() + $1::interval`,
+    [LONGEST_PAUSE],
   );
 }
 
