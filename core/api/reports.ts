@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { DAY, MINUTE } from '../clock';
-import { capabilitySchema, MAX_CHANNELS, sampleSchema } from '../device';
+import { MAX_CHANNELS, sampleSchema } from '../device';
+import { knownCapabilitiesSchema } from './devices';
 import { defineRoute } from './route';
 
 /** The server discards samples older than this. */
@@ -39,7 +40,7 @@ export const reportSchema = z.object({
   description: z
     .object({
       firmwareVersion: z.string().min(1).max(32),
-      capabilities: z.array(capabilitySchema).max(capabilitySchema.options.length),
+      capabilities: knownCapabilitiesSchema,
       channelNames: z.array(z.string().max(60)).max(MAX_CHANNELS),
     })
     .optional(),

@@ -7,6 +7,7 @@ import { createApiCaller } from '../../dev/server/apiCaller';
 import { reporter } from '../../dev/server/reporting';
 import { startTestServer } from '../../dev/server/testServer';
 import { createVirtualClock } from '../../dev/virtualClock';
+import { UNIT_LIMITS } from '../http/admission';
 import { startServer } from '../startServer';
 
 const clock = createVirtualClock();
@@ -156,4 +157,15 @@ test('a server that is stopping still waits for the read-back of a command it to
 
   expect((await answer).switches).toEqual([false, true]);
   await stopped;
+});
+
+test('a unit that has used up its reports on a backlog can still be switched', async () => {
+  const report = () => reporter(clock)(unit, [], { sentAt: 0 }).catch(({ code }) => code);
+  for (let n = 0; n < UNIT_LIMITS.requestsPerMinute; n++) await report();
+  expect(await report()).toBe('rate_limited');
+
+  const answer = send(tap());
+  const { commands } = await poll(0, 25);
+  await readBack(commands[0], [false, true]);
+  expect(await answer).toMatchObject({ switches: [false, true] });
 });

@@ -62,13 +62,6 @@ export function mountCommands(context: ServerContext, storeReport: StoreReport):
     return { serverTime: clock.now(), kept };
   });
 
-  // The unit can still run a command through another process, so a shutdown waits for the outcome.
-  const throughShutdown = {
-    ...context,
-    stopping: new AbortController().signal,
-    onStopping: () => () => {},
-  };
-
   serve(setSwitch, async ({ device, params: { index }, body, response }) => {
     const { commandId, on } = body;
     const now = clock.now();
@@ -79,10 +72,12 @@ export function mountCommands(context: ServerContext, storeReport: StoreReport):
     const expiresAt = now + Math.min(askedMs, COMMAND_TIMEOUT_MS);
     if (expiresAt > now) await issueCommand(db, device, { commandId, index, on, expiresAt }, now);
 
-    const readBack = await longPoll(throughShutdown, {
+    const readBack = await longPoll(context, {
       response,
       topic: readBackTopic(device.serial),
       holdMs: expiresAt - clock.now(),
+      // The unit can still run the command through another process.
+      throughShutdown: true,
       read: () => findReadBack(db, device.id, commandId, clock.now()),
     });
     if (!readBack) throw new ApiError('command_timeout');

@@ -2,7 +2,7 @@ import { ApiError } from '@sunberth/core/api/errors';
 import { MAX_BODY_BYTES } from '@sunberth/core/api/route';
 import { MINUTE, type Clock } from '@sunberth/core/clock';
 
-/** Per process. A unit usually makes five requests a minute, one report at a time. */
+/** Per process and route. A unit usually calls a route twice a minute, one request at a time. */
 export const UNIT_LIMITS = {
   requestsPerMinute: 600,
   openReportsPerUnit: 4,

@@ -5,6 +5,7 @@ interface Poll<T> {
   response: ServerResponse;
   topic: string;
   holdMs: number;
+  throughShutdown?: boolean;
   /** Gives undefined while there is nothing to answer with. */
   read: () => Promise<T | undefined>;
 }
@@ -15,15 +16,16 @@ interface Poll<T> {
  */
 export async function longPoll<T>(
   { clock, signals, stopping, onStopping }: ServerContext,
-  { response, topic, holdMs, read }: Poll<T>,
+  { response, topic, holdMs, throughShutdown, read }: Poll<T>,
 ): Promise<T | undefined> {
-  let over = stopping.aborted || response.destroyed || holdMs <= 0;
+  let over = (stopping.aborted && !throughShutdown) || response.destroyed || holdMs <= 0;
   let wake = () => {};
   const end = () => {
     over = true;
     wake();
   };
-  const cancels = [signals.on(topic, () => wake()), clock.after(holdMs, end), onStopping(end)];
+  const cancels = [signals.on(topic, () => wake()), clock.after(holdMs, end)];
+  if (!throughShutdown) cancels.push(onStopping(end));
   response.once('close', end);
   try {
     do {

@@ -59,11 +59,12 @@ async function authenticate<T>(request: Request, find: (token: string) => Found<
 
 export function createServe(dependencies: Dependencies): Serve {
   const { app, clock, middleware, findUser, findUnit, findDevice } = dependencies;
-  const admit = createAdmission(clock);
 
   return <R extends Route>(route: R, handle: (call: Call<R>) => unknown) => {
     const maxBodyBytes = route.body ? (route.maxBodyBytes ?? MAX_BODY_BYTES) : 0;
     const aboutDevice = route.path.startsWith(DEVICE_PATH);
+    // Each route has its own, so that a unit's backlog cannot hold up its commands.
+    const admit = createAdmission(clock);
 
     const run: RequestHandler = async (request, response) => {
       const call: Record<string, unknown> = { request, response };

@@ -180,3 +180,12 @@ test('with the database away a report is not acknowledged, and its retry is', as
   await report(device, [sample(0, 42)]);
   expect((await latest(device)).values.socPct).toBe(42);
 });
+
+test('a capability that only newer firmware knows does not cost its readings', async () => {
+  const device = await addDevice();
+  const capabilities = ['wifi', 'dimmers'];
+  const description = { firmwareVersion: '2.0.0', capabilities, channelNames: [] };
+  expect(await report(device, [sample(0)], { description })).toMatchObject({ kept: 1 });
+  const listed = (await owner.call(listDevices, {})).find(({ id }) => id === device.id);
+  expect(listed).toMatchObject({ firmwareVersion: '2.0.0', capabilities: ['wifi'] });
+});
