@@ -18,6 +18,7 @@ import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 import type { BaseServices } from '../baseServices';
+import { createTurns } from '../turns';
 
 const stateSchema = z.object({
   /** Outlasts a sign-in that expires, to tell whose data the phone holds. */
@@ -62,11 +63,9 @@ export async function createAccountService(services: BaseServices) {
     await keep({ account: await cloud.call(updateAccount, { body }), sent: body });
   }
 
-  let sending = Promise.resolve();
+  const inTurn = createTurns();
   /** One at a time, so that the last choice lands last. A failure waits for the next occasion. */
-  function syncPreferences() {
-    sending = sending.then(sendPreferences).catch(() => {});
-  }
+  const syncPreferences = () => void inTurn(sendPreferences).catch(() => {});
 
   /** Where the account just follows the system, a choice made on this phone stands. */
   function adoptPreferences({ locale, followsSystemLanguage, theme }: Account) {

@@ -1,6 +1,7 @@
 import { tokensSchema } from '@sunberth/core/api/accounts';
 import { z } from 'zod';
 import type { Vault } from '../platform';
+import { createTurns } from '../turns';
 
 const signInSchema = tokensSchema.extend({
   /** Stays the same while the tokens rotate. */
@@ -23,7 +24,7 @@ const EMPTY: Contents = { version: 1, toRevoke: [] };
  * tokens too. One that cannot be read is taken to hold what it last did.
  */
 export function createTokenVault(vault: Vault) {
-  let turn: Promise<unknown> = Promise.resolve();
+  const inTurn = createTurns();
   let lastKnown = EMPTY;
 
   const load = () =>
@@ -48,8 +49,7 @@ export function createTokenVault(vault: Vault) {
   }
 
   return {
-    read: () => turn.then(load),
-    update: (change: Parameters<typeof apply>[0]) =>
-      (turn = turn.then(() => apply(change)).catch(() => {})),
+    read: () => inTurn(load),
+    update: (change: Parameters<typeof apply>[0]) => inTurn(() => apply(change)).catch(() => {}),
   };
 }
