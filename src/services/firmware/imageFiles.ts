@@ -3,6 +3,7 @@ import { SECOND } from '@sunberth/core/clock';
 import { FirmwareError } from '@sunberth/core/firmware/failure';
 import type { CheckedImage } from '@sunberth/core/firmware/transfer';
 import type { Platform } from '../platform';
+import { createTurns } from '../turns';
 
 const PREFIX = 'firmware-';
 /** A slow download is fine, but one that stands still this long is given up. */
@@ -20,7 +21,7 @@ const toHex = (bytes: Uint8Array) =>
 
 /** The images on the phone. None is trusted: each is checked again whenever it is loaded. */
 export function createImageFiles({ downloads, crypto, clock, build }: Platform) {
-  let queue: Promise<unknown> = Promise.resolve();
+  const inTurn = createTurns();
 
   async function readChecked(release: FirmwareRelease): Promise<CheckedImage | undefined> {
     const bytes = await downloads.read(fileName(release));
@@ -73,11 +74,7 @@ export function createImageFiles({ downloads, crypto, clock, build }: Platform) 
 
   return {
     /** Downloads it unless it is here. Loads take turns, so that two never write one file. */
-    load(release: FirmwareRelease, watch: Watch) {
-      const turn = queue.then(() => load(release, watch));
-      queue = turn.catch(() => undefined);
-      return turn;
-    },
+    load: (release: FirmwareRelease, watch: Watch) => inTurn(() => load(release, watch)),
 
     /** Deletes every other image, and resolves with those of `wanted` that are here. */
     async keepOnly(wanted: FirmwareRelease[]) {
