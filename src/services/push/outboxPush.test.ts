@@ -48,6 +48,18 @@ test('a notification that fails to show is tried again, and those before it are 
   expect(await heard()).toEqual(['Camper: Battery voltage low', 'Camper: Too cold to charge']);
 });
 
+test('a notification that fails is not lost to a second reader that took it for shown', async () => {
+  const { phone, live, heard } = await server.addRig();
+  await live(MINUTE, { faults: [214] });
+  const call = vi.spyOn(phone.cloud, 'call');
+  vi.spyOn(phone.tray, 'show').mockImplementationOnce(async () => {
+    await Promise.all(call.mock.results.map(({ value }) => value));
+    throw new Error('busy');
+  });
+  await Promise.allSettled([phone.push.collect(), phone.push.collect()]);
+  expect(await heard()).toEqual(['Camper: Too cold to charge']);
+});
+
 test('without permission the app still learns of the alarm', async () => {
   const { phone, live, heard } = await server.addRig();
   const listener = vi.fn();

@@ -4,11 +4,13 @@ import {
   OUTBOX_WAIT_S,
   readOutbox,
   registerPushToken,
+  type PushMessage,
 } from '@sunberth/core/api/notifications';
 import { SECOND, sleep, type Clock } from '@sunberth/core/clock';
 import { z } from 'zod';
 import type { Cryptography, KeyValueStorage, Lifecycle } from '../platform';
 import { createStorageService } from '../storage/storageService';
+import { createTurns } from '../turns';
 import { createPresenter } from './presenter';
 import type { BackgroundSchedule, NotificationTray, PushContext, PushService } from './pushService';
 
@@ -36,6 +38,8 @@ export function createOutboxPush(dependencies: Dependencies): PushService {
   let listening: AbortController | undefined;
   /** Covers a page that is read twice: after a failure half-way, or by a background wake. */
   const shown = new Set<string>();
+  const inTurn = createTurns();
+  const isSignedIn = () => cloud.store.getState().signedIn;
 
   // With a full disk, delivery goes on from the cursor in memory.
   const record = createStorageService(storage).durable('push', {
@@ -64,21 +68,22 @@ export function createOutboxPush(dependencies: Dependencies): PushService {
     return record.remove();
   }
 
+  /** In turn, so that no reader passes a message which another may yet fail to show. */
+  const showOnce = (message: PushMessage) =>
+    inTurn(async () => {
+      if (shown.has(message.id) || !isSignedIn()) return;
+      await present(message);
+      shown.add(message.id);
+    });
+
   /** Shows one page, and resolves with whether another may follow. */
   async function readPage(waitS: number, signal?: AbortSignal): Promise<boolean> {
     const current = await registered();
     const request = { params: { token: current.token }, query: { cursor: current.cursor, waitS } };
     try {
       const { messages, cursor } = await cloud.call(readOutbox, { ...request, signal });
-      for (const message of messages) {
-        if (!cloud.store.getState().signedIn) return false;
-        if (shown.has(message.id)) continue;
-        shown.add(message.id);
-        await present(message).catch((error: unknown) => {
-          shown.delete(message.id);
-          throw error;
-        });
-      }
+      for (const message of messages) await showOnce(message);
+      if (!isSignedIn()) return false;
       if (cursor !== current.cursor) await record.save(Object.assign(current, { cursor }));
       return messages.length === OUTBOX_PAGE;
     } catch (error) {
@@ -124,7 +129,7 @@ export function createOutboxPush(dependencies: Dependencies): PushService {
       return (await registered()).token;
     },
     async collect() {
-      while (cloud.store.getState().signedIn && (await readPage(0)));
+      while (isSignedIn() && (await readPage(0)));
     },
   };
 }
