@@ -1,6 +1,6 @@
 import { DAY, HOUR, MINUTE } from '@sunberth/core/clock';
 import { groupBuckets } from '@sunberth/core/energy/periods';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { createTestHistory } from '../../../dev/history/testHistory';
 import { sampleUnit } from '../../../dev/units/sampleDumps';
 
@@ -76,6 +76,15 @@ test('what a full phone could not store is stored once there is room', async () 
   await closeAppFor(HOUR);
   radio.set({ inRange: false });
   expect((await recorded(await start())).seconds / 60).toBeCloseTo(21, 0);
+});
+
+test('one read that fails does not cost the day that only this phone recorded', async () => {
+  const { clock, disk, recorded } = await watching('battery');
+  await clock.advance(40 * MINUTE);
+  const failing = vi.spyOn(disk.rows, 'get').mockRejectedValueOnce(new Error('busy'));
+  await clock.advance(20 * MINUTE);
+  expect(failing).toHaveBeenCalled();
+  expect((await recorded()).seconds / 60).toBeCloseTo(60, 0);
 });
 
 test('a clock that is set back neither stops the recording nor counts a minute twice', async () => {

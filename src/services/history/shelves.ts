@@ -97,7 +97,9 @@ export function createShelves(storage: StorageService, devices: Pick<DevicesServ
     }));
 
   async function loadText(row: Row) {
-    const text = (await recordOf(row.key).load()) ?? '';
+    const record = recordOf(row.key);
+    // A row that counts as damaged is written over, so one failed read must not decide that.
+    const text = (await record.load()) ?? (await record.load()) ?? '';
     row.bytes = sizeOf(row.key, text);
     return text;
   }
