@@ -1,3 +1,4 @@
+import { activeEpisodes, withEpisode } from '@sunberth/core/alarms/engine';
 import { episodeId, isActive } from '@sunberth/core/alarms/episode';
 import { DEFAULT_LEVELS } from '@sunberth/core/alarms/levels';
 import { ruleFor } from '@sunberth/core/alarms/rules';
@@ -56,12 +57,27 @@ export function withPage(ledger: Ledger, id: string, alarms: Alarm[], older: boo
   const meetsAt = known.listed.map(episodeId).indexOf(alarms.at(-1)?.id ?? '');
   const kept = !older && full && meetsAt >= 0 ? known.listed.slice(meetsAt + 1) : [];
   const over = new Set(page.filter((episode) => !isActive(episode)).map(episodeId));
+  const active = known.active.filter((episode) => !over.has(episodeId(episode)));
+
+  // What this phone holds open may have ended and begun anew between two of its looks.
+  const ended = activeEpisodes(ledger.watch).filter((ours) =>
+    page.some(
+      ({ code, clearedAt = -Infinity }) =>
+        code === ours.code && clearedAt + known.skewMs > ours.raisedAt,
+    ),
+  );
+  const begunAnew = active.filter(({ code }) => ended.some((ours) => ours.code === code));
 
   return {
     ...ledger,
+    watch: begunAnew.reduce(
+      (watch, episode) =>
+        withEpisode(watch, { ...episode, raisedAt: episode.raisedAt + known.skewMs }),
+      ledger.watch,
+    ),
     cloud: {
       ...known,
-      active: known.active.filter((episode) => !over.has(episodeId(episode))),
+      active,
       listed: older ? [...known.listed, ...page] : [...page, ...kept],
       hasOlder: kept.length > 0 ? known.hasOlder : full,
     },

@@ -56,6 +56,20 @@ test('an alarm that the phone left active ends when the cloud saw it end', () =>
   expect(ends(fromCloud(left, T + 2 * DAY, episodes))).toEqual(['active', T + 5 * HOUR]);
 });
 
+test('two episodes that the cloud saw stay two for a phone that saw one end of each', () => {
+  const left = hear(EMPTY_LEDGER, T, [HOUR, { socPct: 15 }]);
+  const back = hear(left, T + 2 * DAY, [MINUTE, { socPct: 15 }]);
+  const told = fromCloud(back, T + 2 * DAY, [
+    { code: LOW, raisedAt: T + 47 * HOUR },
+    { code: LOW, raisedAt: T, clearedAt: T + 5 * HOUR },
+  ]);
+  expect(rowsOf(told)).toMatchObject([{ raisedAt: T + 47 * HOUR }, { clearedAt: T + 5 * HOUR }]);
+  expect(ends(hear(told, T + 2 * DAY + MINUTE, [HOUR, {}]))).toEqual([
+    T + 2 * DAY + 90 * SECOND,
+    T + 5 * HOUR,
+  ]);
+});
+
 test('the cloud ends an alarm that it never held only on a reading that rules it out', () => {
   const left = hear(EMPTY_LEDGER, T, [HOUR, { socPct: 15 }]);
   expect(ends(fromCloud(left, T + DAY, []))).toEqual(['active']);
