@@ -39,8 +39,9 @@ test('a pack forgotten on a hub stays forgotten until the owner picks that hub a
 test('meeting a known unit again after a restart does not rewrite and redraw the list', async () => {
   const clock = createVirtualClock();
   const unit = createRigUnit('cu4', MODELS.cu4, clock);
-  const { storage, ...before } = createHeadlessPlatform({ clock, nearby: [unit] });
-  await clock.until((await startServices({ ...before, storage })).devices.add(unit));
+  const before = await startServices(createHeadlessPlatform({ clock, nearby: [unit] }));
+  const { storage } = before.platform;
+  await clock.until(before.devices.add(unit));
   await clock.advance(MINUTE);
 
   const nearby = [createRigUnit('cu4', MODELS.cu4, clock)];
@@ -49,4 +50,30 @@ test('meeting a known unit again after a restart does not rewrite and redraw the
   await clock.advance(MINUTE);
   expect(devices.unit(unit.serial)).toBeDefined();
   expect(devices.get(unit.serial)).toBe(stored);
+});
+
+test('picking a hub whose first pack was forgotten leads to a device that is in the list', async () => {
+  const clock = createVirtualClock();
+  const units = [48, 49].map((address) => sampleUnit('battery', { address, answersAt255: false }));
+  const hub = createNearbyRadio({ clock, label: 'Hub', name: 'BT-TH-1', rssi: -60, units });
+  const { devices } = await startServices(createHeadlessPlatform({ clock, nearby: [hub] }));
+  const { deviceId } = await clock.until(devices.add(hub));
+  await clock.advance(2 * MINUTE);
+
+  devices.forget(deviceId);
+  expect(await devices.add(hub)).toEqual({ deviceId });
+  expect(devices.get(deviceId)).toBeDefined();
+});
+
+test('a forgotten unit can be added again when the phone has given its radio a new id', async () => {
+  const clock = createVirtualClock();
+  const unit = createRigUnit('cu4', MODELS.cu4, clock);
+  const { devices } = await startServices(createHeadlessPlatform({ clock, nearby: [unit] }));
+  await clock.until(devices.add(unit));
+  devices.forget(unit.serial);
+  await clock.advance(MINUTE);
+
+  unit.radioId = 'paired anew';
+  await clock.until(devices.add(unit));
+  expect(devices.get(unit.serial).radio.id).toBe('paired anew');
 });

@@ -116,7 +116,8 @@ export async function createDevicesService(storage: StorageService, bluetooth: B
 
   function admit(connected: ConnectedUnit) {
     const id = deviceIdOf(connected);
-    if (hidden.some((entry) => entry.deviceId === id)) return;
+    if (hidden.some(({ deviceId, radioId }) => deviceId === id && radioId === connected.radioId))
+      return;
     put(mergeConnected(all(), connected));
     if (unit(id) === connected.unit) return;
     store.setState(({ units }) => ({ units: { ...units, [id]: connected.unit } }));
@@ -147,7 +148,10 @@ export async function createDevicesService(storage: StorageService, bluetooth: B
     async add(advert: Advert, signal?: AbortSignal) {
       hidden = hidden.filter((entry) => entry.radioId !== advert.radioId);
       const outcome = await bluetooth.connect(advert, signal);
-      return typeof outcome === 'string' ? { problem: outcome } : { deviceId: deviceIdOf(outcome) };
+      if (typeof outcome === 'string') return { problem: outcome };
+      // A radio that was connected all along does not announce a forgotten unit again.
+      admit(outcome);
+      return { deviceId: deviceIdOf(outcome) };
     },
     rename: (id: string, nickname: string) =>
       change(id, ({ cloud }) =>
