@@ -1,4 +1,6 @@
 import { metricsIn, type Metric } from '@sunberth/core/energy/bucket';
+import type { Range } from '@sunberth/core/energy/periods';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { HistoryView } from '../../services/history/views';
@@ -19,10 +21,16 @@ interface Props {
   /** The device has no 15-minute log. */
   seenLiveOnly: boolean;
   onMetric: (metric: Metric) => void;
-  onStep: (by: -1 | 1) => void;
+  onStep: (range: Range, by: -1 | 1) => void;
 }
 
-export function ChartCard({ view, metric, seenLiveOnly, onMetric, onStep }: Props) {
+export const ChartCard = memo(function ChartCard({
+  view,
+  metric,
+  seenLiveOnly,
+  onMetric,
+  onStep,
+}: Props) {
   const { t } = useTranslation(['history', 'common']);
   const { range, at: now } = view;
   const whole = sumPeriods(view.days);
@@ -48,7 +56,7 @@ export function ChartCard({ view, metric, seenLiveOnly, onMetric, onStep }: Prop
             icon="chevron-left"
             label={t(`previous.${range}`)}
             disabled={view.oldest >= whole.start}
-            onPress={() => onStep(-1)}
+            onPress={() => onStep(range, -1)}
           />
           <AppText variant="captionStrong" centered aria-live="polite" style={styles.name}>
             {name}
@@ -57,7 +65,7 @@ export function ChartCard({ view, metric, seenLiveOnly, onMetric, onStep }: Prop
             icon="chevron-right"
             label={t(`next.${range}`)}
             disabled={whole.end > now}
-            onPress={() => onStep(1)}
+            onPress={() => onStep(range, 1)}
           />
         </View>
       </View>
@@ -77,7 +85,7 @@ export function ChartCard({ view, metric, seenLiveOnly, onMetric, onStep }: Prop
       )}
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   controls: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },

@@ -1,5 +1,6 @@
 import { FLOW_METRIC, type Flow, type Metric } from '@sunberth/core/energy/bucket';
 import { recordedPct } from '@sunberth/core/energy/periods';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MetricTones } from '../../constants/Charts';
 import { useFormat } from '../../hooks/useFormat';
@@ -18,7 +19,11 @@ interface Props {
   onDay: (start: number) => void;
 }
 
-export function DailyEnergy({ view: { listed, oldest, at: now }, metric, onDay }: Props) {
+export const DailyEnergy = memo(function DailyEnergy({
+  view: { listed, oldest, at: now },
+  metric,
+  onDay,
+}: Props) {
   const { t } = useTranslation('history');
   const format = useFormat();
   const { flowName, share } = useHistoryTexts(now);
@@ -56,4 +61,4 @@ export function DailyEnergy({ view: { listed, oldest, at: now }, metric, onDay }
       </RowGroup>
     </Section>
   );
-}
+});

@@ -2,7 +2,7 @@ import type { Metric } from '@sunberth/core/energy/bucket';
 import { rangeSchema, type Range } from '@sunberth/core/energy/periods';
 import { add } from 'date-fns/add';
 import { startOfDay } from 'date-fns/startOfDay';
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useClock } from '../../hooks/useClock';
 import { useHeaderActions } from '../../hooks/useHeaderActions';
@@ -32,12 +32,16 @@ export function History({ device }: { device: Device }) {
     useMemo(() => shown && <ExportMenu device={device} view={shown} />, [device, shown]),
   );
 
-  const step = (by: number) => setDate(Math.min(add(date, { [`${range}s`]: by }).getTime(), today));
-
-  function openDay(start: number) {
+  // Both are stable, so that a tap does not draw the old chart again before the new one.
+  const step = useCallback(
+    (unit: Range, by: number) =>
+      setDate((from) => Math.min(add(from, { [`${unit}s`]: by }).getTime(), today)),
+    [today],
+  );
+  const openDay = useCallback((start: number) => {
     setRange('day');
     setDate(start);
-  }
+  }, []);
 
   const metric = chosenMetric ?? firstMetric(device.type, shown?.listed ?? []);
   return (
