@@ -1,8 +1,8 @@
 import {
+  emptyTotals,
   FLOWS,
   METRICS,
   type Bucket,
-  type Energy,
   type Metric,
 } from '@sunberth/core/energy/bucket';
 import { randomInt } from 'node:crypto';
@@ -29,7 +29,7 @@ const METRIC_COLUMNS = METRICS.map((metric) => {
 const FLOW_COLUMNS = FLOWS.map((flow) => ({ flow, wh: `${snakeCase(flow)}_wh` }));
 
 const CONTENT_COLUMNS = [
-  ...['stamp', 'seconds', 'gap_from', 'gap_wh'],
+  ...['stamp', 'seconds', 'gap'],
   ...METRIC_COLUMNS.flatMap(({ mean, min, max, seconds }) => [mean, min, max, seconds]),
   ...FLOW_COLUMNS.map(({ wh }) => wh),
 ];
@@ -40,8 +40,7 @@ function toRow({ deviceId, bucket: { start, seconds, metrics, wh, gap } }: Rollu
     stamp: randomInt(2 ** 31),
     start,
     seconds,
-    gap_from: gap?.from,
-    gap_wh: gap?.wh,
+    gap,
   };
   for (const columns of METRIC_COLUMNS) {
     const stat = metrics[columns.metric];
@@ -81,11 +80,10 @@ type Sums = Record<string, number | null>;
 interface SummedRow {
   start: number;
   seconds: number;
-  gapFrom: number | null;
-  gapWh: Energy | null;
+  gaps: Pick<Bucket, 'start' | 'gap'>[] | null;
 }
 
-function toBucket(row: SummedRow & Sums): Bucket {
+function toBuckets(row: SummedRow & Sums): Bucket[] {
   const bucket: Bucket = { start: row.start, seconds: row.seconds, metrics: {}, wh: {} };
   for (const { metric, mean, min, max, seconds } of METRIC_COLUMNS) {
     if (!row[seconds]) continue;
@@ -99,13 +97,18 @@ function toBucket(row: SummedRow & Sums): Bucket {
   for (const { flow, wh } of FLOW_COLUMNS) {
     if (typeof row[wh] === 'number') bucket.wh[flow] = row[wh];
   }
-  if (row.gapFrom !== null && row.gapWh) bucket.gap = { from: row.gapFrom, wh: row.gapWh };
-  return bucket;
+  const buckets = [bucket];
+  for (const { start, gap } of row.gaps?.sort((a, b) => a.start - b.start) ?? []) {
+    if (start === bucket.start) bucket.gap = gap;
+    else buckets.push({ ...emptyTotals(), start, gap });
+  }
+  return buckets;
 }
 
 /**
  * The rollups between each two boundaries, added up into one bucket so that a month sends 31 rows
- * and not 3,000. One that ends a gap stays apart, for the energy rule to judge.
+ * and not 3,000. Gaps stay apart, for the energy rule to judge. A scan for each period takes half
+ * the time of a GROUP BY.
  */
 export async function sumRollups(
   db: Queryable,
@@ -121,12 +124,17 @@ export async function sumRollups(
     ),
     ...FLOW_COLUMNS.map(({ wh }) => `sum(${wh}) AS ${wh}`),
   ];
-  const { rows } = await db.query<SummedRow & Sums>(
-    `SELECT min(start)::float8 AS start, sum(seconds) AS seconds, ${sums.join()},
-       gap_from::float8 AS "gapFrom", gap_wh AS "gapWh"
-     FROM rollups WHERE device_id = $1 AND start >= $2 AND start < $3
-     GROUP BY width_bucket(start, $4::bigint[]), gap_from, gap_wh ORDER BY 1`,
-    [deviceId, boundaries[0], boundaries.at(-1), boundaries],
-  );
-  return rows.map(toBucket);
+  const { rows } = await db.query<SummedRow & Sums>({
+    name: `sum rollups ${metrics.map((metric) => METRICS.indexOf(metric)).join()}`,
+    text: `
+      SELECT total.* FROM unnest($2::bigint[], $3::bigint[]) AS period (begins, ends), LATERAL (
+        SELECT min(start)::float8 AS start, sum(seconds) AS seconds, ${sums.join()},
+          json_agg(json_build_object('start', start, 'gap', gap))
+            FILTER (WHERE gap IS NOT NULL) AS gaps
+        FROM rollups WHERE device_id = $1 AND start >= begins AND start < ends
+      ) total
+      WHERE start IS NOT NULL ORDER BY start`,
+    values: [deviceId, boundaries.slice(0, -1), boundaries.slice(1)],
+  });
+  return rows.flatMap(toBuckets);
 }

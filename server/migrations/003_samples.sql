@@ -50,8 +50,8 @@ CREATE TABLE rollups (
   shore_wh float8,
   battery_in_wh float8,
   battery_out_wh float8,
-  gap_from bigint,
-  gap_wh jsonb,
+  -- How far the counters rose across a gap that ends in this bucket, and when that gap began.
+  gap jsonb,
   -- Last, since a chart reads one of these and a row is unpacked only as far as it is read.
   solar_w_mean float8, solar_w_min float8,
   solar_w_max float8, solar_w_seconds float8,
