@@ -1,4 +1,5 @@
 import { ApiError } from '@sunberth/core/api/errors';
+import { setTimeout } from 'node:timers/promises';
 import { isDatabaseUnavailable } from './pool';
 
 interface Options<Item, Result> {
@@ -9,6 +10,8 @@ interface Options<Item, Result> {
   /** A batch takes no further item once it weighs this much. */
   fullAt: number;
   weigh?: (item: Item) => number;
+  /** Batches that are not full start at least this far apart, so a middling load stays cheap. */
+  spacingMs?: number;
   /** Past this many waiting items, more are refused. */
   maxWaiting: number;
 }
@@ -20,13 +23,14 @@ interface Waiter<Item, Result> {
 }
 
 /**
- * Lets many requests share one trip to the database. There is no timer: a batch is whatever came
- * while the lanes were busy, so a lone request waits for nothing and batches grow with the load.
+ * Lets many requests share one trip to the database. A batch is whatever came since the last
+ * one began, so a lone request waits for nothing and batches grow with the load.
  */
 export function createBatcher<Item, Result>(options: Options<Item, Result>) {
-  const { run, lanes, fullAt, weigh = () => 1, maxWaiting } = options;
+  const { run, lanes, fullAt, weigh = () => 1, spacingMs = 0, maxWaiting } = options;
   const waiting: Waiter<Item, Result>[] = [];
   let busyLanes = 0;
+  let lastStart = -Infinity;
 
   function takeBatch() {
     let weight = 0;
@@ -51,7 +55,15 @@ export function createBatcher<Item, Result>(options: Options<Item, Result>) {
   }
 
   async function runLane() {
-    while (waiting.length > 0) await settle(takeBatch());
+    while (waiting.length > 0) {
+      const earlyMs = lastStart + spacingMs - performance.now();
+      if (earlyMs >= 1 && waiting.length < fullAt) {
+        await setTimeout(earlyMs);
+      } else {
+        lastStart = performance.now();
+        await settle(takeBatch());
+      }
+    }
     busyLanes--;
   }
 

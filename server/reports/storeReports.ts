@@ -127,6 +127,7 @@ export function createReportStore(
     run: (group: Delivery[]) => commit(group, true),
     lanes: 2,
     fullAt: 500,
+    spacingMs: 8,
     maxWaiting: 2048,
   });
   const commitBacklog = createBatcher({
