@@ -128,3 +128,14 @@ test('a sign-in that ended while the app was closed does not go unnoticed', asyn
   await app.back();
   await expect(app.button('Scan nearby')).toBeVisible();
 });
+
+test('a display name is kept by the account', async ({ app, page, world, submit, openAccount }) => {
+  await app.signIn();
+  await openAccount();
+  await app.button('Your name').click();
+  await submit('Save', { Name: 'x'.repeat(61) });
+  await expect(app.shown('Enter a name of up to 60 characters')).toBeVisible();
+  await submit('Save', { Name: ' Van crew ' });
+  await expect(app.row('Van crew')).toBeVisible();
+  expect((await world.owner.call(getAccount, {})).displayName).toBe('Van crew');
+});
