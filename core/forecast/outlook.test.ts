@@ -43,6 +43,22 @@ test('the charge at dawn follows from past nights, not from the kettle that is o
   expect(outlook.record).toMatchObject({ mornings: 9, held: 9, typicalMissPct: 0 });
 });
 
+test('the time with no sun ends where the chart meets the reserve', () => {
+  // 800 Wh a night, half of it by 22:00, and 1,500 Wh a day.
+  const night = study(record(14, (_, hour) => (hour >= 20 && hour < 22 ? { loadW: 200 } : {})));
+  const hoursOn = (wh) =>
+    judgeNight(night, { ...bank, socPct: 20 + wh / 25 }, NOW).withoutSunMs / HOUR;
+  expect([0, 300, 750, 800 + 750].map(hoursOn)).toEqual(
+    [0, 1.5, 9, 22].map((hours) => expect.closeTo(hours)),
+  );
+});
+
+test('by day, the time with no sun does not count on the afternoon’s', () => {
+  const noon = MIDNIGHT + 12 * HOUR;
+  const night = studyOf([toMeter(record(14))], [], noon);
+  expect(judgeNight(night, { ...bank, socPct: 32 }, noon).withoutSunMs / HOUR).toBeCloseTo(6);
+});
+
 test('saving the watts that it names turns a tight night into a likely one', () => {
   const night = study(record(20, (ago) => ({ loadW: ago % 5 === 0 ? 70 : 50 })));
   const tight = judgeNight(night, { ...bank, socPct: 42 }, NOW);

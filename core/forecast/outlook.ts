@@ -1,3 +1,4 @@
+import { max, pairs } from 'd3-array';
 import { DAY, HOUR } from '../clock';
 import { BUCKET_MS } from '../energy/bucket';
 import type { NightAhead } from './nightAhead';
@@ -5,6 +6,7 @@ import type { NightAhead } from './nightAhead';
 export const DEFAULT_RESERVE_PCT = 20;
 /** A study is made each quarter hour, and stands until the next is ready. */
 const STUDY_STANDS_MS = 2 * BUCKET_MS;
+const FLAT_SHARE = 0.01;
 
 /** The bank as it is now. */
 export interface Bank {
@@ -20,6 +22,23 @@ export interface Bank {
 export type Verdict = 'likely' | 'tight' | 'unlikely';
 export type Outlook = NonNullable<ReturnType<typeof judgeNight>>;
 export type Forecast = Extract<Outlook, { kind: 'forecast' }>;
+
+/** When `spareWh` is used up: at tonight's pace until dawn, and by whole days' use after it. */
+function runsOutAt(
+  pace: NightAhead['pace'],
+  useWh: number,
+  spareWh: number,
+  { until, dayWh }: NightAhead,
+) {
+  const share = spareWh / useWh;
+  for (const [before, after] of pairs(pace)) {
+    if (after.share <= share) continue;
+    return (
+      before.at + ((after.at - before.at) * (share - before.share)) / (after.share - before.share)
+    );
+  }
+  return dayWh ? until + (Math.max(0, spareWh - useWh) * DAY) / dayWh : undefined;
+}
 
 /**
  * Whether the bank's charge will see it to dawn without touching the reserve. Undefined when the
@@ -50,6 +69,10 @@ export function judgeNight(night: NightAhead, bank: Bank, now: number) {
   };
   const verdict: Verdict = lasts(use.highWh) ? 'likely' : lasts(use.wh) ? 'tight' : 'unlikely';
   const shortWh = use.highWh * ahead - spareWh;
+  const pace = [{ at: now, share: 0 }, ...night.pace.filter(({ at }) => at > now)];
+  const reserveAt = runsOutAt(pace, use.wh * ahead, spareWh, night);
+  /** By day the chart starts flat, in hours that the sun usually carries. */
+  const duskAt = max(pace, ({ at, share }) => (share < FLAT_SHARE ? at : undefined)) ?? now;
 
   return {
     kind: 'forecast',
@@ -57,12 +80,12 @@ export function judgeNight(night: NightAhead, bank: Bank, now: number) {
     socPct,
     charging: batteryW > 0,
     dawn: chargeAt({ at: until, share: 1 }),
-    path: [{ at: now, share: 0 }, ...night.pace.filter(({ at }) => at > now)].map(chargeAt),
+    path: pace.map(chargeAt),
     enoughFor: night.recentWh.filter(lasts).length,
     recentNights: night.recentWh.length,
     /** How much less would make it likely. Absent when it is, or when no saving could. */
     saveW: shortWh > 0 && spareWh > 0 ? Math.ceil((shortWh * HOUR) / (until - now)) : undefined,
-    withoutSunMs: night.dayWh ? (spareWh / night.dayWh) * DAY : undefined,
+    withoutSunMs: reserveAt && Math.max(0, reserveAt - duskAt),
     record: { ...record, typicalMissPct: record.typicalMissWh / whPerPct },
   } as const;
 }
