@@ -8,7 +8,7 @@ type Amount = (bucket: Bucket) => number | undefined;
 type Total = (from: number, to: number) => number;
 
 /** From shore power and the engine. */
-const outsideWh = ({ wh }: Bucket) => (wh.shore ?? 0) + (wh.alternator ?? 0);
+export const outsideWh = ({ wh }: Bucket) => (wh.shore ?? 0) + (wh.alternator ?? 0);
 
 /** What left the battery, or would have with no shore power or engine. */
 function neededWh(bucket: Bucket) {
@@ -31,15 +31,23 @@ export function toMeter(buckets: readonly Bucket[], capacityAh?: number) {
   const first = starts[0] ?? 0;
   const quartersBefore = (at: number) => Math.max(0, Math.ceil((at - first) / BUCKET_MS));
 
-  function totalOf(amount: Amount): Total {
+  function runningTotals(amount: Amount) {
     const running: number[] = [];
     let total = 0;
     for (const bucket of buckets) {
       while (first + running.length * BUCKET_MS <= bucket.start) running.push(total);
       total += amount(bucket) || 0;
     }
-    const before = (at: number) => running[quartersBefore(at)] ?? total;
-    return (from: number, to: number) => before(to) - before(from);
+    return (at: number) => running[quartersBefore(at)] ?? total;
+  }
+
+  /** Summed when first asked for, since most devices of a rig are asked only one thing. */
+  function totalOf(amount: Amount): Total {
+    let before: ((at: number) => number) | undefined;
+    return (from, to) => {
+      before ??= runningTotals(amount);
+      return before(to) - before(from);
+    };
   }
 
   const secondsOf = (metric: Metric) => totalOf(({ metrics }) => metrics[metric]?.seconds);

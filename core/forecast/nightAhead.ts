@@ -8,11 +8,22 @@ import { eveningBefore, meteredUse, pastNights, type RigHistory } from './pastNi
 
 export type NightAhead = ReturnType<typeof studyNightAhead>;
 
-/** All that history says about the time from this quarter hour until dawn. */
-export function studyNightAhead(history: RigHistory, now: Date) {
+/** Always for a whole night, or the record would flatter itself as dawn comes closer. */
+export const trackRecord = (history: RigHistory, dawn: number) =>
+  scoreForecasts(pastNights(history, dawn - 10 * HOUR, dawn));
+
+/**
+ * All that history says about the time from this quarter hour until dawn. A caller that must not
+ * hold up its thread works out the last two beforehand.
+ */
+export function studyNightAhead(
+  history: RigHistory,
+  now: Date,
+  until = nextDawn(history, now),
+  record = trackRecord(history, until),
+) {
   const { meters } = history;
   const from = bucketStart(now.getTime());
-  const until = nextDawn(history, now);
   const nights = pastNights(history, from, until);
   const recent = nights.slice(-RECENT_NIGHTS);
   /** A stretch of tonight on a past night; at that night's mean rate where it was not metered. */
@@ -47,7 +58,6 @@ export function studyNightAhead(history: RigHistory, now: Date) {
     volts: mean(nightVolts),
     meteredAh: sumOfAll(meters, ({ capacityAh }) => capacityAh),
     dayWh: median(recent, wholeDay),
-    // Always for a whole night, or the record would flatter itself as dawn comes closer.
-    record: scoreForecasts(pastNights(history, until - 10 * HOUR, until)),
+    record,
   };
 }

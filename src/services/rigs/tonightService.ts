@@ -1,10 +1,11 @@
 import { DAY, sleep } from '@sunberth/core/clock';
 import { isControlUnit, type DeviceType } from '@sunberth/core/device';
 import { bucketStart, type Bucket } from '@sunberth/core/energy/bucket';
-import { toMeter, type Meter } from '@sunberth/core/forecast/meter';
-import { studyNightAhead, type NightAhead } from '@sunberth/core/forecast/nightAhead';
+import { nextDawn } from '@sunberth/core/forecast/dawn';
+import { outsideWh, toMeter, type Meter } from '@sunberth/core/forecast/meter';
+import { studyNightAhead, trackRecord, type NightAhead } from '@sunberth/core/forecast/nightAhead';
 import { DEFAULT_RESERVE_PCT, judgeNight, type Outlook } from '@sunberth/core/forecast/outlook';
-import { LOOK_BACK_DAYS } from '@sunberth/core/forecast/pastNights';
+import { LOOK_BACK_DAYS, type RigHistory } from '@sunberth/core/forecast/pastNights';
 import { createStore } from 'zustand/vanilla';
 import type { BaseServices } from '../baseServices';
 import type { createHistoryService } from '../history/historyService';
@@ -53,33 +54,47 @@ export function createTonightService({
     };
   }
 
-  async function readMeter(id: string, now: number, capacityAh: number | undefined) {
+  async function readPast(id: string, now: number, isWanted: (bucket: Bucket) => boolean) {
     const buckets: Bucket[] = [];
     for (let from = now - (LOOK_BACK_DAYS + 1) * DAY; from < now;) {
       // History is stored by UTC day, and no day should be unpacked twice.
       const to = Math.min(now, from - (from % DAY) + READ_AT_ONCE_MS);
       await giveWay();
-      buckets.push(...(await history.buckets(id, from, to)));
+      buckets.push(...(await history.buckets(id, from, to)).filter(isWanted));
       from = to;
     }
-    return toMeter(buckets, capacityAh);
+    return buckets;
+  }
+
+  async function studyInSteps(past: RigHistory, now: Date) {
+    await giveWay();
+    const dawn = nextDawn(past, now);
+    await giveWay();
+    const record = trackRecord(past, dawn);
+    await giveWay();
+    return studyNightAhead(past, now, dawn, record);
   }
 
   async function study(group: Group, now: number, bankAh: number | undefined) {
-    const members: { type: DeviceType; meter: Meter }[] = [];
-    for (const id of group.deviceIds) {
-      const type = devices.get(id)?.type ?? 'other';
-      const ownAh = telemetry.status(id).sample?.values.capacityAh;
-      members.push({ type, meter: await readMeter(id, now, type === 'bms' ? ownAh : bankAh) });
+    const members = group.deviceIds.flatMap((id) => devices.get(id) ?? []);
+    // Of a witness only the quarter hours with shore power or the engine matter, and few need be held.
+    const witnesses: Meter[] = [];
+    for (const { id } of members) {
+      witnesses.push(toMeter(await readPast(id, now, (bucket) => outsideWh(bucket) > 0)));
     }
-    await giveWay();
-    const witnesses = members.map(({ meter }) => meter);
-    const from = (chosen: typeof members) =>
-      studyNightAhead({ meters: chosen.map(({ meter }) => meter), witnesses }, new Date(now));
 
-    const byControlUnit = from(members.filter(({ type }) => isControlUnit(type)).slice(0, 1));
+    async function from(chosen: typeof members) {
+      const meters: Meter[] = [];
+      for (const { id, type } of chosen) {
+        const ownAh = telemetry.status(id).sample?.values.capacityAh;
+        meters.push(toMeter(await readPast(id, now, () => true), type === 'bms' ? ownAh : bankAh));
+      }
+      return studyInSteps({ meters, witnesses }, new Date(now));
+    }
+
+    const byControlUnit = await from(members.filter(({ type }) => isControlUnit(type)).slice(0, 1));
     if (byControlUnit.use) return byControlUnit;
-    const byPacks = from(members.filter(({ type }) => type === 'bms'));
+    const byPacks = await from(members.filter(({ type }) => type === 'bms'));
     return byPacks.recentWh.length >= byControlUnit.recentWh.length ? byPacks : byControlUnit;
   }
 
