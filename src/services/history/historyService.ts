@@ -40,7 +40,7 @@ export function createHistoryService(services: HistoryDependencies) {
   const announce = (deviceId: string) => events.emit('change', deviceId, 'past');
   const onChange = (listener: ChangeListener) => events.on('change', listener);
 
-  const shelves = createShelves(storage, devices);
+  const shelves = createShelves(storage, devices, platform.clock);
   const archive = createArchive(shelves, devices);
   const bucketLog = createBucketLogSource(services, archive);
   const dailyLog = createDailyLogSource(services);
@@ -95,7 +95,7 @@ export function createHistoryService(services: HistoryDependencies) {
     const device = withHistory(deviceId);
     if (!device) return;
     void recordingOf(device).then((recording) => recording.add(sample));
-    if (savePace.isDue(deviceId, sample.at)) void saveLive(deviceId);
+    if (savePace.isDue(deviceId, sample.at)) platform.clock.after(0, () => void saveLive(deviceId));
     // The log waits for the first sample of a connection, so that it never delays that.
     if (logPace.isDue(deviceId, sample.at)) void fromDevice.start(device);
   });

@@ -1,4 +1,4 @@
-import { DAY } from '@sunberth/core/clock';
+import { DAY, sleep, type Clock } from '@sunberth/core/clock';
 import type { Bucket } from '@sunberth/core/energy/bucket';
 import { byStart, inOrder } from '@sunberth/core/energy/merge';
 import { packBuckets, unpackBuckets } from '@sunberth/core/energy/packing';
@@ -26,6 +26,8 @@ const ROW_KEY = /\/(\w+)\/(\d+)$/;
 const BOOKMARK = 'bookmark';
 const ROW_FORMAT = { version: 1, schema: z.string() };
 const ENVELOPE_BYTES = 40;
+/** A start's first write measures hundreds of rows, and samples must not wait for that. */
+const MEASURED_AT_ONCE = 24;
 
 export const deviceFolder = (deviceId: string) => `${ROOT}${encodeURIComponent(deviceId)}/`;
 export const accountFolder = (deviceId: string) => `${deviceFolder(deviceId)}account/`;
@@ -65,7 +67,11 @@ function rowOf(key: string): Row | undefined {
 export type Shelves = ReturnType<typeof createShelves>;
 
 /** Packed buckets in bounded rows, by device and source. It keeps only their keys in memory. */
-export function createShelves(storage: StorageService, devices: Pick<DevicesService, 'get'>) {
+export function createShelves(
+  storage: StorageService,
+  devices: Pick<DevicesService, 'get'>,
+  clock: Clock,
+) {
   const recordOf = (key: string) => storage.cached(key, ROW_FORMAT);
 
   /** False once its device or its binding has gone. */
@@ -170,7 +176,10 @@ export function createShelves(storage: StorageService, devices: Pick<DevicesServ
     rows: async () => [...(await known()).values()],
 
     async bytesOf(rows: Row[]) {
-      for (const row of rows) if (row.bytes === undefined) await loadText(row);
+      for (const [index, row] of rows.filter(({ bytes }) => bytes === undefined).entries()) {
+        if (index % MEASURED_AT_ONCE === 0) await sleep(clock, 0);
+        await loadText(row);
+      }
       return sum(rows, ({ bytes }) => bytes);
     },
     load,
