@@ -129,7 +129,7 @@ test('a sign-in that ended while the app was closed does not go unnoticed', asyn
   await expect(app.button('Scan nearby')).toBeVisible();
 });
 
-test('a display name is kept by the account', async ({ app, page, world, submit, openAccount }) => {
+test('a display name is kept by the account', async ({ app, world, submit, openAccount }) => {
   await app.signIn();
   await openAccount();
   await app.button('Your name').click();
