@@ -17,9 +17,10 @@ export function SystemVoltage({ form }: { form: ParameterForm }) {
   const choice = (
     <Segmented
       label={t('systemV.label')}
-      options={[...SYSTEM_VOLTAGES]
-        .sort((a, b) => a - b)
-        .map((value) => ({ value, label: format.join({ number: String(value), unit: 'V' }) }))}
+      options={SYSTEM_VOLTAGES.map((value) => ({
+        value,
+        label: format.join({ number: String(value), unit: 'V' }),
+      }))}
       value={answered ? form.systemV : undefined}
       onChange={form.answerSystemV}
     />

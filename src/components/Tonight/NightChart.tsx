@@ -4,7 +4,7 @@ import { eachHourOfInterval } from 'date-fns/eachHourOfInterval';
 import { dequal } from 'dequal/lite';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type TextStyle } from 'react-native';
 import { VictoryArea, VictoryLine } from 'victory-native';
 import { SeriesStyles } from '../../constants/Charts';
 import { useColors } from '../../context/ThemeContext';
@@ -17,6 +17,14 @@ function timeTicks(from: number, to: number) {
   const hours = eachHourOfInterval({ start: from, end: to }).map(Number);
   const middle = hours.find((at) => at >= (from + to - HOUR) / 2);
   return middle && to - from >= 3 * HOUR ? [from, middle, to] : [from, to];
+}
+
+/** The reserve's label keeps out of the forecast's way, which falls from left to right. */
+function labelPlace(path: Forecast['path'], reservePct: number): TextStyle {
+  const above = { bottom: `${reservePct}%` } as const;
+  const halfway = path[Math.floor(path.length / 2)];
+  if (halfway && halfway.pct < reservePct) return { ...above, right: 4 };
+  return reservePct < 15 ? { ...above, left: 4 } : { top: `${100 - reservePct}%`, left: 4 };
 }
 
 interface Props {
@@ -45,11 +53,7 @@ export const NightChart = memo(function NightChart({ path, reservePct, summary }
           variant="small"
           tone="warning"
           maxFontSizeMultiplier={1.2}
-          // Under its line where there is room, since the forecast runs above it.
-          style={[
-            styles.reserve,
-            reservePct >= 15 ? { top: `${100 - reservePct}%` } : { bottom: `${reservePct}%` },
-          ]}
+          style={[styles.reserve, labelPlace(path, reservePct)]}
         >
           {t('reserveLine', { level: format.value('socPct', reservePct) })}
         </AppText>
@@ -72,5 +76,5 @@ export const NightChart = memo(function NightChart({ path, reservePct, summary }
 }, dequal);
 
 const styles = StyleSheet.create({
-  reserve: { position: 'absolute', left: 4, marginVertical: 2 },
+  reserve: { position: 'absolute', marginVertical: 2 },
 });
