@@ -4,6 +4,7 @@ import {
   createInstallerCode,
   listDevices,
 } from '@sunberth/core/api/devices';
+import { ROUTER } from '../dev/wifi/router';
 import { issueCredentials } from '../server/devices/registry';
 import { test } from './support/account';
 import { expect } from './support/fixture';
@@ -120,4 +121,25 @@ test('the code that an owner is shown brings a device, until it is withdrawn', a
   await app.back();
   await app.button('Refresh').click();
   await expect(app.row('Newly fitted')).toBeVisible();
+});
+
+test('the dashboard leads through binding and Wi‑Fi set-up, so neither is forgotten', async ({
+  app,
+  world,
+  submit,
+}) => {
+  await world.units.cu4.setWifi(false);
+  await app.signIn();
+  await app.connect(world.units.cu4);
+  await app.row('Add to account').click();
+  await submit('Add device');
+  await app.button('Not now').click();
+
+  await app.row('Set up Wi‑Fi').click();
+  await app.row(ROUTER.ssid).click();
+  await submit('Connect', { 'Wi‑Fi password': ROUTER.password });
+  await expect(app.shown('Online through')).toBeVisible();
+  await app.back();
+  await expect(app.button('History')).toBeVisible();
+  await expect(app.row('Set up Wi‑Fi').or(app.row('Add to account'))).toBeHidden();
 });

@@ -173,11 +173,17 @@ test('typed text outlasts a lost link, and is not dropped without a question', a
 test.describe('over Wi‑Fi', () => {
   test.use({ backend: 'cloud', owns: { cu4: true } });
 
-  test('the screen offers no writing, and says why', async ({ app, world }) => {
+  test('the screen offers no writing, says why, and is returned to after a scan', async ({
+    app,
+    world,
+  }) => {
     await app.signIn();
     await app.row(world.units.cu4.label).last().click();
     await app.button('Parameters').click();
     await expect(app.shown('You are watching this device over Wi‑Fi')).toBeVisible();
     await expect(app.button('Save')).toBeHidden();
+
+    await app.connect(world.units.cu4);
+    await expect(app.shown('Absorption voltage')).toBeVisible();
   });
 });
