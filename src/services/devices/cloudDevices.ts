@@ -22,8 +22,6 @@ interface Dependencies {
   telemetry: TelemetryService;
 }
 
-export type CloudDevices = ReturnType<typeof createCloudDevices>;
-
 /** Keeps the bound devices and their latest samples in step with the account. */
 export function createCloudDevices({ platform, cloud, devices, telemetry }: Dependencies) {
   const { clock, lifecycle, network } = platform;
