@@ -10,11 +10,14 @@ interface Options<Item, Result> {
   /** A batch takes no further item once it weighs this much. */
   fullAt: number;
   weigh?: (item: Item) => number;
-  /** Batches that are not full start at least this far apart, so a middling load stays cheap. */
+  /** Small batches start at least this far apart, so a middling load stays cheap. */
   spacingMs?: number;
   /** Past this many waiting items, more are refused. */
   maxWaiting: number;
 }
+
+/** This many items never wait for the spacing, so it does not cap the throughput. */
+const WORTH_A_TRIP = 32;
 
 interface Waiter<Item, Result> {
   item: Item;
@@ -57,7 +60,7 @@ export function createBatcher<Item, Result>(options: Options<Item, Result>) {
   async function runLane() {
     while (waiting.length > 0) {
       const earlyMs = lastStart + spacingMs - performance.now();
-      if (earlyMs >= 1 && waiting.length < fullAt) {
+      if (earlyMs >= 1 && waiting.length < WORTH_A_TRIP) {
         await setTimeout(earlyMs);
       } else {
         lastStart = performance.now();
