@@ -89,6 +89,7 @@ export const rig: Walk = {
   },
   async run({ app, page, world, scene, press, tap, type, see }) {
     const { cu4 } = world.units;
+    await world.rig.set({ socPct: 78 });
     await app.signIn();
     await app.connect(cu4);
     await app.back();

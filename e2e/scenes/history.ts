@@ -4,7 +4,7 @@ import type { Walk } from './stage';
 export const history: Walk = {
   name: 'history',
   options: { historyDays: 14, localHour: 19 },
-  async run({ app, world, scene, popUp, press, tap }) {
+  async run({ app, page, world, scene, popUp, press, tap }) {
     const metric = (key: string) =>
       app.select(app.text('history:metric'), app.text(`common:value.${key}`));
     await app.openWithoutAccount();
@@ -14,6 +14,10 @@ export const history: Walk = {
     await popUp('history-metrics', () => tap('history:metric'));
     await popUp('history-export', () => press('history:export.label'));
     await metric('solarW');
+    const chart = await page.getByRole('img').boundingBox();
+    if (chart) await page.mouse.click(chart.x + chart.width / 2, chart.y + chart.height / 2);
+    await page.getByTestId('read-out').waitFor();
+    await scene('history-read-out', 'history:figure.peak');
     await tap('history:range.week', 'radio');
     await scene('history-week', 'history:figure.peak');
     await metric('batteryW');

@@ -7,7 +7,7 @@ const ABSORPTION = 'parameters:setting.absorptionV.label';
 
 export const parameters: Walk = {
   name: 'parameters',
-  async run({ app, page, world, scene, popUp, press, menu, type }) {
+  async run({ app, page, world, scene, popUp, press, menu, type, holdingTimers }) {
     async function open(radio: { name: string }) {
       await app.connect(radio);
       await press('common:screen.Parameters');
@@ -54,6 +54,15 @@ export const parameters: Walk = {
     const setTo12VButAt26V = { 0xe003: [0x0c00, 0], 0x0101: [266] };
     await openStock('controller', { registers: setTo12VButAt26V });
     await scene('parameters-system-voltage', 'parameters:systemV.question');
+
+    const { cu2 } = world.units;
+    await page.reload();
+    await app.connect(cu2);
+    await holdingTimers(async () => {
+      cu2.set({ silent: true });
+      await press('common:screen.Parameters');
+      await scene('parameters-loading', 'parameters:reading');
+    });
   },
 };
 
