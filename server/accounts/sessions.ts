@@ -2,8 +2,8 @@ import type { Tokens } from '@sunberth/core/api/accounts';
 import { ApiError } from '@sunberth/core/api/errors';
 import { DAY, MINUTE, type Clock } from '@sunberth/core/clock';
 import { jwtVerify, SignJWT } from 'jose';
-import { createSecretKey, randomUUID } from 'node:crypto';
-import type { Queryable } from '../database/pool';
+import { randomUUID, subtle } from 'node:crypto';
+import { prepared, type Queryable } from '../database/pool';
 
 const LIFETIME_MS = { access: 15 * MINUTE, refresh: 365 * DAY };
 type TokenKind = keyof typeof LIFETIME_MS;
@@ -30,18 +30,29 @@ interface Dependencies {
 export type Sessions = ReturnType<typeof createSessions>;
 
 export function createSessions({ db, clock, tokenSecret }: Dependencies) {
-  const key = createSecretKey(tokenSecret, 'utf8');
+  // Given the bare secret, jose would import it again for every token.
+  const key = subtle.importKey(
+    'raw',
+    Buffer.from(tokenSecret),
+    { name: 'HMAC', hash: 'SHA-256' },
+    false,
+    ['sign', 'verify'],
+  );
   const now = () => new Date(clock.now());
 
-  const sign = (kind: TokenKind, claims: Claims) =>
+  const sign = async (kind: TokenKind, claims: Claims) =>
     new SignJWT({ ...claims })
       .setProtectedHeader({ alg: 'HS256' })
       .setAudience(kind)
       .setExpirationTime(new Date(clock.now() + LIFETIME_MS[kind]))
-      .sign(key);
+      .sign(await key);
 
-  const verify = (kind: TokenKind, token: string) =>
-    jwtVerify<Claims>(token, key, { algorithms: ['HS256'], audience: kind, currentDate: now() })
+  const verify = async (kind: TokenKind, token: string) =>
+    jwtVerify<Claims>(token, await key, {
+      algorithms: ['HS256'],
+      audience: kind,
+      currentDate: now(),
+    })
       .then(({ payload }) => payload)
       .catch(() => undefined);
 
@@ -66,7 +77,9 @@ export function createSessions({ db, clock, tokenSecret }: Dependencies) {
     findUser: async (accessToken: string): Promise<User | undefined> => {
       const claims = await verify('access', accessToken);
       if (!claims) return undefined;
-      const { rowCount } = await db.query('SELECT FROM sessions WHERE id = $1', [claims.sid]);
+      const { rowCount } = await db.query(prepared('SELECT FROM sessions WHERE id = $1'), [
+        claims.sid,
+      ]);
       return rowCount ? { accountId: claims.sub, sessionId: claims.sid } : undefined;
     },
 

@@ -1,6 +1,6 @@
 import type { Watch } from '@sunberth/core/alarms/engine';
 import type { Levels } from '@sunberth/core/alarms/levels';
-import type { Queryable } from '../database/pool';
+import { prepared, type Queryable } from '../database/pool';
 
 export interface DeviceWatch {
   deviceId: number;
@@ -10,9 +10,8 @@ export interface DeviceWatch {
 /** The caller holds these devices' rows of `device_latest` locked. */
 export async function readWatches(db: Queryable, deviceIds: number[]) {
   const { rows } = await db.query<DeviceWatch & { levels: Levels | null }>({
-    name: 'readWatches',
-    text: `SELECT device_id AS "deviceId", watch, levels FROM alarm_watches
-           WHERE device_id = ANY($1) AND (watch <> '[]' OR levels IS NOT NULL)`,
+    ...prepared(`SELECT device_id AS "deviceId", watch, levels FROM alarm_watches
+           WHERE device_id = ANY($1) AND (watch <> '[]' OR levels IS NOT NULL)`),
     values: [deviceIds],
   });
   return new Map(rows.map((row) => [row.deviceId, row]));

@@ -1,4 +1,5 @@
 import { SECOND } from '@sunberth/core/clock';
+import { hash } from 'node:crypto';
 import pg from 'pg';
 import type { Logger } from 'pino';
 
@@ -22,6 +23,9 @@ export function createPool(databaseUrl: string, log: Logger, options: pg.PoolCon
   pool.on('connect', (client) => client.on('error', () => {}));
   return pool;
 }
+
+/** For a statement on a busy path: each connection parses and plans it once. */
+export const prepared = (text: string) => ({ name: hash('sha1', text), text });
 
 /** Commits if `work` resolves, and rolls back if it rejects. */
 export async function transaction<T>(

@@ -1,4 +1,4 @@
-import type { Queryable } from '../database/pool';
+import { prepared, type Queryable } from '../database/pool';
 
 export interface OwnedDevice {
   /** The `device_id` of every per-device table. */
@@ -10,7 +10,7 @@ export interface OwnedDevice {
 export async function findOwnedDevice(db: Queryable, accountId: string, id: string) {
   if (!/^[1-9]\d{0,9}$/.test(id)) return undefined;
   const { rows } = await db.query<OwnedDevice>(
-    'SELECT id, serial FROM devices WHERE id = $1::bigint AND account_id = $2',
+    prepared('SELECT id, serial FROM devices WHERE id = $1::bigint AND account_id = $2'),
     [id, accountId],
   );
   return rows[0];

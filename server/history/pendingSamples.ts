@@ -1,5 +1,5 @@
 import type { Pool } from 'pg';
-import { transaction, type Queryable } from '../database/pool';
+import { prepared, transaction, type Queryable } from '../database/pool';
 import { decodeSamples } from '../reports/sampleCodec';
 import { mergeSamples } from './mergeSamples';
 
@@ -23,8 +23,9 @@ async function mergePending(db: Queryable, lockedIds: number[]): Promise<void> {
 /** Makes the device's rollups hold every acknowledged sample from `from` up to `to`. */
 export async function rollUpDevice(pool: Pool, deviceId: number, from: number, to: number) {
   const pending = await pool.query({
-    name: 'any pending',
-    text: 'SELECT FROM pending_samples WHERE device_id = $1 AND at >= $2 AND at < $3 ORDER BY at LIMIT 1',
+    ...prepared(
+      'SELECT FROM pending_samples WHERE device_id = $1 AND at >= $2 AND at < $3 ORDER BY at LIMIT 1',
+    ),
     values: [deviceId, from, to],
   });
   if (!pending.rowCount) return;

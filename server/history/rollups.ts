@@ -6,7 +6,7 @@ import {
   type Metric,
 } from '@sunberth/core/energy/bucket';
 import { randomInt } from 'node:crypto';
-import type { Queryable } from '../database/pool';
+import { prepared, type Queryable } from '../database/pool';
 import type { Place } from './sampleBlocks';
 
 export interface Rollup {
@@ -61,8 +61,7 @@ const WRITE = `
 
 export async function writeRollups(db: Queryable, rollups: Rollup[]): Promise<void> {
   await db.query({
-    name: 'write rollups',
-    text: WRITE,
+    ...prepared(WRITE),
     values: [JSON.stringify(rollups.map(toRow))],
   });
 }
@@ -125,15 +124,14 @@ export async function sumRollups(
     ...FLOW_COLUMNS.map(({ wh }) => `sum(${wh}) AS ${wh}`),
   ];
   const { rows } = await db.query<SummedRow & Sums>({
-    name: `sum rollups ${metrics.map((metric) => METRICS.indexOf(metric)).join()}`,
-    text: `
+    ...prepared(`
       SELECT total.* FROM unnest($2::bigint[], $3::bigint[]) AS period (begins, ends), LATERAL (
         SELECT min(start)::float8 AS start, sum(seconds) AS seconds, ${sums.join()},
           json_agg(json_build_object('start', start, 'gap', gap))
             FILTER (WHERE gap IS NOT NULL) AS gaps
         FROM rollups WHERE device_id = $1 AND start >= begins AND start < ends
       ) total
-      WHERE start IS NOT NULL ORDER BY start`,
+      WHERE start IS NOT NULL ORDER BY start`),
     values: [deviceId, boundaries.slice(0, -1), boundaries.slice(1)],
   });
   return rows.flatMap(toBuckets);

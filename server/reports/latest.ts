@@ -1,6 +1,6 @@
 import type { Telemetry } from '@sunberth/core/api/devices';
 import { SECOND } from '@sunberth/core/clock';
-import type { Queryable } from '../database/pool';
+import { prepared, type Queryable } from '../database/pool';
 import { decodeSamples } from './sampleCodec';
 
 export function toTelemetry(
@@ -23,7 +23,7 @@ export function toTelemetry(
 
 export async function readTelemetry(db: Queryable, deviceId: number, now: number) {
   const { rows } = await db.query<{ sample: Buffer | null }>(
-    'SELECT sample FROM device_latest WHERE device_id = $1',
+    prepared('SELECT sample FROM device_latest WHERE device_id = $1'),
     [deviceId],
   );
   return toTelemetry(deviceId, rows[0]?.sample, now);

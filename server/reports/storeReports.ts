@@ -1,7 +1,7 @@
 import { MAX_REPORT_SAMPLES } from '@sunberth/core/api/reports';
 import type { ServerContext } from '../context';
 import { createBatcher } from '../database/batcher';
-import { transaction, type Queryable } from '../database/pool';
+import { prepared, transaction, type Queryable } from '../database/pool';
 import type { Binding, CallingUnit } from '../devices/unitAuthentication';
 import { mergeBacklogs } from '../history/mergeSamples';
 import { inOrder } from './inOrder';
@@ -84,8 +84,7 @@ async function storeLatest(
     }
   }
   const stored = await db.query<[deviceId: number, previousAt: number]>({
-    name: 'store reports',
-    text: STORE,
+    ...prepared(STORE),
     rowMode: 'array',
     values: [
       rows.map(({ deviceId }) => deviceId),
