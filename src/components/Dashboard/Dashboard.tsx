@@ -53,8 +53,8 @@ function Readings({ device, layout }: { device: Device; layout: DashboardLayout 
       second={
         <>
           {!isBrief && features}
-          <RowGroup>{countsCharge(device) && <TonightRow deviceId={device.id} />}</RowGroup>
           <RemoteSetup device={device} />
+          <RowGroup>{countsCharge(device) && <TonightRow deviceId={device.id} />}</RowGroup>
           <Details device={device} keys={VALUE_KEYS.filter((key) => !placed.includes(key))} />
         </>
       }

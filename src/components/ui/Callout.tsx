@@ -40,7 +40,14 @@ export function Callout({ kind, icon, title, text, children }: Props) {
 }
 
 const styles = StyleSheet.create({
-  callout: { padding: 14, gap: 10, borderRadius: Layout.listRadius },
+  callout: {
+    width: '100%',
+    maxWidth: Layout.columnWidth,
+    alignSelf: 'center',
+    padding: 14,
+    gap: 10,
+    borderRadius: Layout.listRadius,
+  },
   message: { flexDirection: 'row', gap: 10 },
   words: { flex: 1, gap: 2 },
 });
