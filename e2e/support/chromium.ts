@@ -4,9 +4,10 @@ import type { LaunchOptions } from '@playwright/test';
 
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
+const { PATH = '', CHROMIUM_PATH }: NodeJS.Dict<string> = process.env;
+
 function findChromium() {
-  const found = String(process.env.PATH)
-    .split(path.delimiter)
+  const found = PATH.split(path.delimiter)
     .flatMap((folder) => NAMES.map((name) => path.join(folder, name)))
     .find((file) => existsSync(file));
   if (!found) throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
@@ -14,7 +15,7 @@ function findChromium() {
 }
 
 export const chromiumOptions: LaunchOptions = {
-  executablePath: process.env.CHROMIUM_PATH || findChromium(),
+  executablePath: CHROMIUM_PATH || findChromium(),
   args: [
     '--disable-background-networking',
     '--no-proxy-server',

@@ -5,7 +5,7 @@ import { spawnExpo } from '../../dev/expoCli';
 import type { Site } from '../../dev/world/gateway';
 
 /** `E2E_BUILD` names a build that is at hand. Without it, each run makes a fresh one. */
-const given = process.env.E2E_BUILD;
+const { E2E_BUILD: given }: NodeJS.Dict<string> = process.env;
 export const WEB_BUILD = path.resolve(given || path.join(import.meta.dirname, '../../dev/dist'));
 
 export default async function exportWebBuild() {

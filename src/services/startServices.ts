@@ -15,31 +15,23 @@ export type Services = Awaited<ReturnType<typeof startServices>>;
 /** Resolves once the stored state is loaded. It waits for no radio and no network. */
 export async function startServices(platform: Platform) {
   const base = await createBaseServices(platform);
-  const [account, alarms, history, parameters, firmware, rigs] = await Promise.all([
+  const [account, alarms, firmware, rigs] = await Promise.all([
     createAccountService(base),
     createAlarmsService(base),
-    createHistoryService(base),
-    createParametersService(base),
     createFirmwareService(base),
     createRigsService(base),
   ]);
-  const withAlarms = { ...base, alarms };
-  const notifications = await createNotificationsService(withAlarms);
-  const tonight = createTonightService({ ...base, history, rigs });
-  const switches = createSwitchesService(base);
+  const history = createHistoryService(base);
+  const services = {
+    ...base,
+    ...{ account, alarms, firmware, rigs, history },
+    switches: createSwitchesService(base),
+    parameters: createParametersService(base),
+    tonight: createTonightService({ ...base, history, rigs }),
+    notifications: await createNotificationsService({ ...base, alarms }),
+  };
 
   base.devices.connectKnown();
   void base.cloudDevices.refresh();
-  return {
-    ...base,
-    switches,
-    account,
-    alarms,
-    notifications,
-    history,
-    parameters,
-    firmware,
-    rigs,
-    tonight,
-  };
+  return services;
 }
