@@ -9,11 +9,15 @@ const SERVER_FOLDER = fileURLToPath(new URL('../../server', import.meta.url));
 
 /** The real server in a process of its own, as `npm start -w server` runs it. */
 export async function spawnServer(environment: Record<string, string>, cwd = SERVER_FOLDER) {
-  const child = spawn(process.execPath, ['--import', 'tsx', 'main.ts'], {
-    cwd,
-    env: { ...process.env, ...environment, LOG_LEVEL: 'info' },
-    stdio: ['ignore', 'pipe', 'inherit'],
-  });
+  const child = spawn(
+    process.execPath,
+    ['--max-semi-space-size=64', '--import', 'tsx', 'main.ts'],
+    {
+      cwd,
+      env: { ...process.env, ...environment, LOG_LEVEL: 'info' },
+      stdio: ['ignore', 'pipe', 'inherit'],
+    },
+  );
   const exited = once(child, 'exit');
 
   const url = await new Promise<string>((resolve, reject) => {

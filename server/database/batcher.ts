@@ -17,7 +17,7 @@ interface Options<Item, Result> {
 }
 
 /** This many items never wait for the spacing, so it does not cap the throughput. */
-const WORTH_A_TRIP = 32;
+const WORTH_A_TRIP = 100;
 
 interface Waiter<Item, Result> {
   item: Item;

@@ -3,8 +3,8 @@ import { prepared, transaction, type Queryable } from '../database/pool';
 import { decodeSamples } from '../reports/sampleCodec';
 import { mergeSamples } from './mergeSamples';
 
-/** About 10 ms of work, which is how long their reports and this process's requests must wait. */
-const DEVICES_PER_STEP = 20;
+/** About 25 ms of work, which is how long their reports and this process's requests must wait. */
+const DEVICES_PER_STEP = 60;
 
 /** One transaction takes the rows and merges them, so a kill neither loses nor doubles any. */
 async function mergePending(db: Queryable, lockedIds: number[]): Promise<void> {

@@ -125,13 +125,14 @@ export async function sumRollups(
   ];
   const { rows } = await db.query<SummedRow & Sums>({
     ...prepared(`
-      SELECT total.* FROM unnest($2::bigint[], $3::bigint[]) AS period (begins, ends), LATERAL (
-        SELECT min(start)::float8 AS start, sum(seconds) AS seconds, ${sums.join()},
+      SELECT begins::float8 AS start, total.*
+      FROM unnest($2::bigint[], $3::bigint[]) AS period (begins, ends), LATERAL (
+        SELECT sum(seconds) AS seconds, ${sums.join()},
           json_agg(json_build_object('start', start, 'gap', gap))
             FILTER (WHERE gap IS NOT NULL) AS gaps
         FROM rollups WHERE device_id = $1 AND start >= begins AND start < ends
       ) total
-      WHERE start IS NOT NULL ORDER BY start`),
+      WHERE seconds IS NOT NULL ORDER BY begins`),
     values: [deviceId, boundaries.slice(0, -1), boundaries.slice(1)],
   });
   return rows.flatMap(toBuckets);
