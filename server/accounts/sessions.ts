@@ -1,7 +1,8 @@
 import type { Tokens } from '@sunberth/core/api/accounts';
 import { ApiError } from '@sunberth/core/api/errors';
-import { DAY, MINUTE, type Clock } from '@sunberth/core/clock';
+import { DAY, MINUTE, SECOND, type Clock } from '@sunberth/core/clock';
 import { jwtVerify, SignJWT } from 'jose';
+import { LRUCache } from 'lru-cache';
 import { randomUUID, subtle } from 'node:crypto';
 import { prepared, type Queryable } from '../database/pool';
 
@@ -56,6 +57,14 @@ export function createSessions({ db, clock, tokenSecret }: Dependencies) {
       .then(({ payload }) => payload)
       .catch(() => undefined);
 
+  // Checking a signature takes a trip to another thread, and a phone sends one token many times.
+  const verified = new LRUCache<string, Claims & { exp?: number }>({ max: 50_000 });
+  async function verifyAccess(token: string) {
+    const claims = verified.get(token) ?? (await verify('access', token));
+    verified.set(token, claims);
+    return (claims?.exp ?? 0) * SECOND > clock.now() ? claims : undefined;
+  }
+
   const issue = async (claims: Claims): Promise<Tokens> => ({
     accessToken: await sign('access', claims),
     refreshToken: await sign('refresh', claims),
@@ -75,7 +84,7 @@ export function createSessions({ db, clock, tokenSecret }: Dependencies) {
 
     /** Asks the database each time, so that signing out ends access at once. */
     findUser: async (accessToken: string): Promise<User | undefined> => {
-      const claims = await verify('access', accessToken);
+      const claims = await verifyAccess(accessToken);
       if (!claims) return undefined;
       const { rowCount } = await db.query(prepared('SELECT FROM sessions WHERE id = $1'), [
         claims.sid,

@@ -10,12 +10,17 @@ import { translator } from '../texts';
 
 /** Leaner than Express's `json`, which also negotiates a charset and checks freshness. */
 export function answer(response: ServerResponse, clock: Clock, status: number, body?: unknown) {
-  response.statusCode = status;
-  response.setHeader(SERVER_TIME_HEADER, clock.now());
-  if (body === undefined) return void response.end();
-  response.setHeader('content-type', 'application/json; charset=utf-8');
-  response.setHeader('cache-control', 'no-store');
-  response.end(JSON.stringify(body));
+  const time = clock.now();
+  if (body === undefined)
+    return void response.writeHead(status, { [SERVER_TIME_HEADER]: time }).end();
+  const text = JSON.stringify(body);
+  response.writeHead(status, {
+    [SERVER_TIME_HEADER]: time,
+    'content-type': 'application/json; charset=utf-8',
+    'content-length': Buffer.byteLength(text),
+    'cache-control': 'no-store',
+  });
+  response.end(text);
 }
 
 function toApiError(err: unknown, log: Logger): ApiError {

@@ -1,6 +1,7 @@
 import { alarmKind } from '@sunberth/core/alarms/catalogue';
 import { severityRank } from '@sunberth/core/alarms/episode';
 import { greatest, min } from 'd3-array';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -62,7 +63,7 @@ function WorstAlarm({ rig }: { rig: Rig }) {
   );
 }
 
-export function RigCard({ rig }: { rig: Rig }) {
+export const RigCard = memo(function RigCard({ rig }: { rig: Rig }) {
   const navigation = useAppNavigation();
   const evening = useClock(isEveningOrNight);
   const meter = useDevices().find(
@@ -92,7 +93,7 @@ export function RigCard({ rig }: { rig: Rig }) {
       )}
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { padding: 0, gap: 0 },
