@@ -9,6 +9,8 @@ export const UNIT_LIMITS = {
   openReports: 1024,
   /** Backlogs have a budget of their own, so that they cannot crowd out live samples. */
   openBacklogBytes: 32 * 1024 * 1024,
+  /** Each that waits holds a connection, and a busy process accepts new ones slowly. */
+  openBacklogs: 128,
 };
 
 // Made once: a stack trace would cost more than the rest of a refusal.
@@ -29,6 +31,7 @@ export function createAdmission(clock: Clock) {
   const openByUnit = new Map<string, number>();
   let minute = 0;
   let openReports = 0;
+  let openBacklogs = 0;
   let openBacklogBytes = 0;
 
   function countRequest(serial: string): number {
@@ -45,6 +48,7 @@ export function createAdmission(clock: Clock) {
     if (open === 0) openByUnit.delete(serial);
     else openByUnit.set(serial, open);
     if (backlogBytes === 0) openReports += change;
+    else openBacklogs += change;
     openBacklogBytes += change * backlogBytes;
   }
 
@@ -55,7 +59,8 @@ export function createAdmission(clock: Clock) {
     if ((openByUnit.get(serial) ?? 0) >= UNIT_LIMITS.openReportsPerUnit) throw TOO_MANY_AT_ONCE;
     const backlogBytes = bodyBytes > MAX_BODY_BYTES ? bodyBytes : 0;
     const full = backlogBytes
-      ? openBacklogBytes + backlogBytes > UNIT_LIMITS.openBacklogBytes
+      ? openBacklogs >= UNIT_LIMITS.openBacklogs ||
+        openBacklogBytes + backlogBytes > UNIT_LIMITS.openBacklogBytes
       : openReports >= UNIT_LIMITS.openReports;
     if (full) throw BUSY;
 
