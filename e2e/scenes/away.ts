@@ -36,7 +36,7 @@ export const remote: Walk = {
     await stalling(/history/, async () => {
       await app.bind(battery);
       await press('alarms:offer.decline');
-      await scene('dashboard-no-values', 'devices:cloudProblem.silent');
+      await scene('dashboard-no-values', 'devices:cloudProblem.awaited');
       await press('common:screen.History');
       await scene('history-loading', 'history:sync.running.cloud');
     });

@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useServices } from '../../context/ServicesContext';
+import { useClock } from '../../hooks/useClock';
 import { useStatus } from '../../hooks/useStatus';
 import { useAppNavigation } from '../../navigation/routes';
+import { isJustBound } from '../../services/devices/cloudDevices';
 import type { Device } from '../../services/devices/device';
 import { ActionButton } from '../ui/ActionButton';
 import { Callout } from '../ui/Callout';
@@ -12,8 +14,12 @@ import { useLink } from './useLink';
 function CloudCause({ device }: { device: Device }) {
   const { t } = useTranslation(['devices', 'common']);
   const navigation = useAppNavigation();
-  const { signedIn, reachable } = useStore(useServices().cloud.store);
-  const cause = !signedIn ? 'signedOut' : reachable ? 'silent' : 'unreachable';
+  const { cloud } = useServices();
+  const { signedIn, reachable } = useStore(cloud.store);
+  const hasReported = useStatus(device.id, ({ source }) => source === 'cloud');
+  const justBound = useClock(() => isJustBound(device.cloud?.boundAt ?? 0, cloud.serverNow()));
+  const quiet = justBound && !hasReported ? 'awaited' : 'silent';
+  const cause = !signedIn ? 'signedOut' : reachable ? quiet : 'unreachable';
   return (
     <Callout kind="info" icon="cloud-off-outline" text={t(`cloudProblem.${cause}`)}>
       {!signedIn && (

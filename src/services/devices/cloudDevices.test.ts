@@ -84,3 +84,19 @@ test('a unit that was bound anew keeps nothing of the binding before', async () 
   await cloudDevices.refresh();
   expect(telemetry.status('CU4-A').sample).toBeUndefined();
 });
+
+test('the first report after a bind shows within seconds, and then the pace is the usual one', async () => {
+  const { cloudDevices, telemetry, call, clock } = await signedIn([]);
+  const boundAt = new Date(clock.now()).toISOString();
+  call.mockResolvedValue([{ ...camper, boundAt }]);
+  cloudDevices.adopt({ ...camper, boundAt });
+  await clock.advance(SECOND);
+
+  call.mockResolvedValue([{ ...reported(boundAt, 61), boundAt }]);
+  await clock.advance(3 * SECOND);
+  expect(telemetry.status('CU4-A').connection).toBe('wifi');
+
+  call.mockClear();
+  await clock.advance(25 * SECOND);
+  expect(call).not.toHaveBeenCalled();
+});

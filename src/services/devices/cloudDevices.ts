@@ -6,7 +6,7 @@ import {
   type BoundDevice,
 } from '@sunberth/core/api/devices';
 import { SECOND, type Cancel } from '@sunberth/core/clock';
-import { CLOUD_INTERVAL_MS } from '@sunberth/core/device';
+import { CLOUD_INTERVAL_MS, FRESH_INTERVALS } from '@sunberth/core/device';
 import { createStore } from 'zustand/vanilla';
 import type { CloudClient } from '../cloud/cloudClient';
 import type { Platform } from '../platform';
@@ -14,6 +14,18 @@ import type { TelemetryService } from '../telemetry/telemetryService';
 import type { DevicesService } from './devicesService';
 
 const RETRY_MS = 10 * SECOND;
+const FIRST_REPORT_POLL_MS = 3 * SECOND;
+
+/** The server keeps nothing from before a bind, so a healthy unit has no sample just after one. */
+export const isJustBound = (boundAt: number, serverNow: number) =>
+  serverNow - boundAt < FRESH_INTERVALS * CLOUD_INTERVAL_MS;
+
+function pollDelay(bindings: BoundDevice[], serverNow: number) {
+  const awaited = bindings.some(
+    ({ telemetry, boundAt }) => !telemetry && isJustBound(Date.parse(boundAt), serverNow),
+  );
+  return awaited ? FIRST_REPORT_POLL_MS : CLOUD_INTERVAL_MS;
+}
 
 interface Dependencies {
   platform: Pick<Platform, 'clock' | 'lifecycle' | 'network'>;
@@ -63,7 +75,8 @@ export function createCloudDevices({ platform, cloud, devices, telemetry }: Depe
       take(bindings, askedAt);
     }
     store.setState({ list: bindings ? 'loaded' : 'failed' });
-    cancelNext = clock.after(bindings ? CLOUD_INTERVAL_MS : RETRY_MS, () => void refresh());
+    const delay = bindings ? pollDelay(bindings, cloud.serverNow()) : RETRY_MS;
+    cancelNext = clock.after(delay, () => void refresh());
   }
 
   async function refreshTelemetry(deviceId: string) {
